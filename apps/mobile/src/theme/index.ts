@@ -1,0 +1,6 @@
+export type { ColorName } from './colors'
+export { PRESSED_SCALE, springs } from './motion'
+export { shadows } from './shadows'
+export { typeStyle, type Typography, useFontsSettled } from './typography'
+export { useColors } from './use-colors'
+export { useNavigationTheme } from './use-navigation-theme'
