@@ -1,0 +1,2 @@
+export { i18n, type Language, languageNames } from './instance'
+export { causeText, failureText, noticeText } from './texts'
