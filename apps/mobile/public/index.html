@@ -25,7 +25,7 @@
         overflow: clip;
         box-shadow: 0 0 0 1px var(--line);
       }
-      body :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid var(--accent-ink);
         outline-offset: -2px;
       }

@@ -1,0 +1,18 @@
+import { NavigationContext } from '@react-navigation/native'
+import { use, useCallback, useSyncExternalStore } from 'react'
+
+/** Like `useIsFocused`, but what is outside every screen is always in front. */
+export function useInFront() {
+  const navigation = use(NavigationContext)
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      const stops = [
+        navigation?.addListener('focus', changed),
+        navigation?.addListener('blur', changed),
+      ]
+      return () => stops.forEach((stop) => stop?.())
+    },
+    [navigation],
+  )
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true)
+}
