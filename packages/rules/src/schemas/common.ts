@@ -38,8 +38,6 @@ export const longitude = z.number().min(-180).max(180)
 
 export const idParams = z.object({ id: idInput })
 
-export const emptyReply = z.object({})
-
 /** A query parameter, which counts as left out when it is blank. */
 export const filter = <Schema extends z.ZodType>(schema: Schema) =>
   z.preprocess((value) => value || undefined, schema.optional()).optional()

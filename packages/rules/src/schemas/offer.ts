@@ -29,6 +29,7 @@ export const jobFields = {
 export const offerSchema = z.object({
   id,
   orderId: id,
+  version: z.int().describe('The order’s; it rises if the offer is corrected'),
   ...jobFields,
   offeredAt: instant,
   offerExpiresAt: instant,

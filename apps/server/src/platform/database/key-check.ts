@@ -1,0 +1,19 @@
+import { eq } from 'drizzle-orm'
+import type { Cipher } from '../cipher'
+import { PlainError } from '../plain-error'
+import { serverFacts } from '../tables'
+import type { Db } from './database'
+
+/** Ties the data to the first key used on it: another could not decrypt it. */
+export async function checkSecretKey(db: Db, cipher: Cipher) {
+  const fact = { name: 'key_check', value: cipher.digest('key_check') }
+  await db.insert(serverFacts).values(fact).onConflictDoNothing()
+  const [stored] = await db
+    .select()
+    .from(serverFacts)
+    .where(eq(serverFacts.name, fact.name))
+  if (stored?.value !== fact.value)
+    throw new PlainError(
+      'SECRET_KEY is not the key that this data was stored with.',
+    )
+}

@@ -1,0 +1,34 @@
+import { streamCloseCodes } from '@delivery-partner/rules'
+import { WebSocket } from 'ws'
+
+const MOST_UNSENT_BYTES = 256 * 1024
+
+export interface Session {
+  id: string
+  partnerId: string
+}
+
+// State lives on the socket, not in closures, to keep an idle phone cheap.
+export class PhoneSocket extends WebSocket {
+  session: Session | null = null
+  isSubscribed = false
+  owesPong = false
+  ageTicks = 0
+
+  /** A phone that stops reading is dropped; it refetches when it is back. */
+  deliver(frame: string) {
+    if (this.bufferedAmount > MOST_UNSENT_BYTES) this.terminate()
+    else this.send(frame)
+  }
+
+  /** Every WebSocket client answers a ping by itself, unless its link is dead. */
+  checkLink() {
+    if (this.owesPong) return this.terminate()
+    this.owesPong = true
+    this.ping()
+  }
+
+  refuseToken() {
+    this.close(streamCloseCodes.tokenRefused)
+  }
+}

@@ -1,0 +1,31 @@
+import { isNotNull } from 'drizzle-orm'
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { instant, sealed } from './database/columns'
+
+export const serverFacts = pgTable('server_facts', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+})
+
+export const idempotencyRecords = pgTable(
+  'idempotency_records',
+  {
+    caller: text().notNull(),
+    keyDigest: text().notNull(),
+    requestDigest: text().notNull(),
+    /** Null once the partner it is about has been erased. */
+    outcome: sealed(),
+    aboutPartnerId: uuid(),
+    /** Null for a write that moved money, which is remembered for good. */
+    expiresAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.caller, table.keyDigest] }),
+    index('idempotency_by_partner')
+      .on(table.aboutPartnerId)
+      .where(isNotNull(table.aboutPartnerId)),
+    index('idempotency_by_expiry')
+      .on(table.expiresAt)
+      .where(isNotNull(table.expiresAt)),
+  ],
+)
