@@ -1,0 +1,126 @@
+import { limits, orderCodeKey } from '@delivery-partner/rules'
+import type { NewOrder, OpsOrder } from '@delivery-partner/rules/ops'
+import { readOpsOrder } from '../orders/ops-view'
+import { lockOrder } from '../orders/orders'
+import { undelivered } from '../orders/partner-view'
+import { UNIQUE_ORDER_CODE } from '../orders/tables'
+import { randomText } from '../platform/cipher'
+import { shifted } from '../platform/clock'
+import type { Work } from '../platform/context'
+import { newId } from '../platform/database/columns'
+import { rootCause } from '../platform/plain-error'
+import { Refusal } from '../platform/refusal'
+import { advance, passOn, SECOND_LOOK_MS } from './dispatcher'
+import { makeOffers } from './make-offers'
+import { storeAndOffer } from './store-and-offer'
+
+// No 0, 1, I, L, O or U, so that a code can be read out at a counter.
+export const readableCode = (length: number) =>
+  randomText(length, '23456789ABCDEFGHJKMNPQRSTVWXYZ')
+
+const sum = (numbers: number[]) =>
+  numbers.reduce((total, number) => total + number, 0)
+
+function draftOrder(
+  { now, cipher }: Work,
+  given: NewOrder,
+  skippedPartnerId: string | null,
+) {
+  const id = newId()
+  const code = given.code ?? `${readableCode(4)}-${readableCode(4)}`
+  const deliveryOtp = randomText(limits.handoverCodeDigits)
+  const items = given.items.map((item) => ({
+    ...item,
+    id: newId(),
+    orderId: id,
+  }))
+  const offerAt = given.offerAt ?? null
+  const isForLater = offerAt !== null && offerAt > now
+  return {
+    ...given,
+    id,
+    code,
+    codeKey: orderCodeKey(code),
+    version: 1,
+    round: 1,
+    createdAt: now,
+    items,
+    itemsJson: JSON.stringify(items),
+    itemCount: sum(items.map((item) => item.quantity)),
+    totalWeightGrams: sum(
+      items.map((item) => item.quantity * item.weightGrams),
+    ),
+    partnerIds: given.partnerIds ?? null,
+    skippedPartnerId,
+    offerAt,
+    isForLater,
+    wakeAt: isForLater ? offerAt : shifted(now, SECOND_LOOK_MS),
+    deliveryOtp,
+    handoverCode: cipher.seal(deliveryOtp),
+  }
+}
+
+const store = (
+  work: Work,
+  draft: ReturnType<typeof draftOrder>,
+  askNow: string[] | null,
+) =>
+  makeOffers(work, storeAndOffer, draft, askNow).catch((error: unknown) => {
+    throw rootCause(error).constraint === UNIQUE_ORDER_CODE
+      ? new Refusal('order_code_in_use')
+      : error
+  })
+
+/** Safe outside a transaction: the order and its offers are one statement. */
+export async function createOrder(
+  work: Work,
+  given: NewOrder,
+): Promise<OpsOrder> {
+  const draft = draftOrder(work, given, null)
+  const { made, lostTheNearest } = await store(
+    work,
+    draft,
+    draft.isForLater ? [] : draft.partnerIds,
+  )
+  if (lostTheNearest)
+    await work.inTransaction(async (inner) =>
+      advance(inner, await lockOrder(inner, draft.id)),
+    )
+
+  const [first] = made
+  if (!first || draft.slotEnd < work.now) return readOpsOrder(work, draft.id)
+
+  // The usual case is answered from what was just written, with no second query.
+  const blank = { reason: null, text: null, lat: null, lng: null }
+  return {
+    ...draft,
+    ...undelivered,
+    status: 'offered',
+    offeredAt: first.offeredAt,
+    offerExpiresAt: first.offerExpiresAt,
+    problem: null,
+    overrideReason: null,
+    stars: null,
+    redispatchedAs: null,
+    needsAttention: [],
+    offers: made.map((offer) => ({ ...offer, ...blank, status: 'open' })),
+    events: made.map((offer) => ({
+      ...offer,
+      ...blank,
+      status: 'offered',
+      at: work.now,
+    })),
+  }
+}
+
+/** For a write that already holds locks: the order goes out after the commit. */
+export async function createOrderForOthers(
+  work: Work,
+  given: NewOrder,
+  skippedPartnerId: string | null,
+) {
+  const draft = draftOrder(work, given, skippedPartnerId)
+  await store(work, draft, [])
+  work.afterCommit((platform) => passOn(platform, draft.id))
+  return draft.id
+}

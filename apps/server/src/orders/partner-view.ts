@@ -1,0 +1,125 @@
+import {
+  DAY,
+  type HistoryQuery,
+  isActive,
+  istDayStart,
+  type Order,
+  type OrderSummary,
+} from '@delivery-partner/rules'
+import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm'
+import { offers } from '../dispatch/tables'
+import { instantAt, shifted } from '../platform/clock'
+import type { Context } from '../platform/context'
+import { mapPage, readPage } from '../platform/database/paging'
+import { Refusal } from '../platform/refusal'
+import { listEvents, listItems } from './orders'
+import { orders } from './tables'
+
+const PHONE_SHOWN_FOR_MS = DAY
+
+/** An order as it stands before anybody accepts it. */
+export const undelivered = {
+  partnerId: null,
+  otpAttempts: 0,
+  otpResends: 0,
+  deliveredAt: null,
+  cancelledAt: null,
+  cancelReason: null,
+  compensationPaise: 0,
+}
+
+// A partner reaches an order only through an offer of their own.
+const select = ({ db }: Context) =>
+  db
+    .select({ id: offers.id, offer: offers, order: orders })
+    .from(offers)
+    .innerJoin(orders, eq(orders.id, offers.orderId))
+
+type Row = Awaited<ReturnType<typeof select>>[number]
+
+function statusOf({ offer, order }: Row) {
+  if (offer.status === 'open') return 'offered'
+  return offer.status === 'accepted' && isActive(order.status)
+    ? order.status
+    : offer.status
+}
+
+function summarise({ now }: Context, row: Row): OrderSummary {
+  const { offer, order } = row
+  const endedAt = order.deliveredAt ?? order.cancelledAt
+  const isLongOver =
+    endedAt !== null && shifted(endedAt, PHONE_SHOWN_FOR_MS) <= now
+  return {
+    ...order,
+    status: statusOf(row),
+    offerId: offer.id,
+    offeredAt: offer.offeredAt,
+    offerExpiresAt: offer.offerExpiresAt,
+    ...(isLongOver && { customerPhone: null }),
+    ...(order.partnerId !== offer.partnerId && {
+      ...undelivered,
+      customerName: null,
+      customerPhone: null,
+    }),
+  }
+}
+
+async function findOrder(
+  context: Context,
+  partnerId: string,
+  which: SQL,
+): Promise<Order | null> {
+  const [row] = await select(context)
+    .where(and(eq(offers.partnerId, partnerId), which))
+    .orderBy(desc(offers.round))
+  if (!row) return null
+  const events = await listEvents(context, row.order.id)
+  return {
+    ...summarise(context, row),
+    items: await listItems(context, row.order.id),
+    events: events.filter((event) => event.partnerId === partnerId),
+  }
+}
+
+export const readActiveOrder = (context: Context, partnerId: string) =>
+  findOrder(context, partnerId, sql`${offers.status} = 'accepted'`)
+
+export async function readOrder(
+  context: Context,
+  partnerId: string,
+  id: string,
+) {
+  const order = await findOrder(context, partnerId, eq(offers.orderId, id))
+  if (!order) throw new Refusal('not_found')
+  return order
+}
+
+function withStatus(status: NonNullable<HistoryQuery['status']>) {
+  if (isActive(status))
+    return and(eq(offers.status, 'accepted'), eq(orders.status, status))
+  return eq(offers.status, status === 'offered' ? 'open' : status)
+}
+
+/** A bare date stands for its whole day in India. */
+const boundary = (dayOrInstant: string, msIntoDay: number) =>
+  dayOrInstant.includes('T')
+    ? dayOrInstant
+    : instantAt(istDayStart(dayOrInstant) + msIntoDay)
+
+export async function readHistory(
+  context: Context,
+  partnerId: string,
+  query: HistoryQuery,
+) {
+  const { status, from, to } = query
+  const page = await readPage(
+    select(context),
+    offers.id,
+    query,
+    eq(offers.partnerId, partnerId),
+    status && withStatus(status),
+    from ? gte(offers.offeredAt, boundary(from, 0)) : undefined,
+    to ? lte(offers.offeredAt, boundary(to, DAY - 1)) : undefined,
+  )
+  return mapPage(page, (row) => summarise(context, row))
+}
