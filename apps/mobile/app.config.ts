@@ -19,16 +19,7 @@ function bundlesPhoneRelease() {
   )
 }
 
-if (
-  bundlesPhoneRelease() &&
-  !/^\s*https:\/\/\S/i.test(process.env.EXPO_PUBLIC_API_URL ?? '')
-) {
-  throw new Error(
-    'A release build for phones needs EXPO_PUBLIC_API_URL set to an https:// address.',
-  )
-}
-
-const config: ExpoConfig = {
+const config = {
   name: 'Delivery Partner',
   slug: 'delivery-partner',
   scheme: 'delivery-partner',
@@ -121,9 +112,21 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    // It only adds upload steps, which fail a build with no Sentry account.
-    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native'] : []),
   ],
-}
+} satisfies ExpoConfig
 
-export default config
+// Expo may load this file before it has set the mode and read `.env`, but it
+// calls this function again afterwards.
+export default function withSettings(): ExpoConfig {
+  if (
+    bundlesPhoneRelease() &&
+    !/^\s*https:\/\/\S/i.test(process.env.EXPO_PUBLIC_API_URL ?? '')
+  ) {
+    throw new Error(
+      'A release build for phones needs EXPO_PUBLIC_API_URL set to an https:// address.',
+    )
+  }
+  // Sentry's plugin only adds upload steps, which fail without an account.
+  if (!process.env.EXPO_PUBLIC_SENTRY_DSN) return config
+  return { ...config, plugins: [...config.plugins, '@sentry/react-native'] }
+}
