@@ -1,0 +1,3 @@
+import { exportWebApp } from './web-export.js'
+
+await exportWebApp()

@@ -1,0 +1,58 @@
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { basename } from 'node:path'
+import { gzipSync } from 'node:zlib'
+import { buildIfChanged, filesIn, fingerprint } from './fingerprint.js'
+import { ALL_TO_STDERR, inProject, runNode } from './project.js'
+
+const APP = 'apps/mobile'
+const folder = `${APP}/dist`
+
+async function runExpo(cacheName) {
+  // Metro caches code with the settings already written into it, and keeps
+  // that cache in the temporary folder, so each set of settings gets its own.
+  const cache = inProject('node_modules/.cache/web-export', cacheName)
+  mkdirSync(cache, { recursive: true })
+  const expo = createRequire(inProject(APP, 'package.json')).resolve(
+    'expo/bin/cli',
+  )
+  await runNode([expo, 'export', '--platform', 'web'], {
+    cwd: inProject(APP),
+    stdio: ALL_TO_STDERR,
+    env: {
+      ...process.env,
+      TMPDIR: cache,
+      TEMP: cache,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Blank outranks a .env file, and has the page call its own origin.
+      EXPO_PUBLIC_API_URL: '',
+    },
+  })
+}
+
+export function exportWebApp() {
+  const configuration = filesIn(APP, { recursive: false })
+  const envFiles = configuration.filter((file) =>
+    basename(file).startsWith('.env'),
+  )
+  const settings = JSON.stringify(
+    Object.entries(process.env)
+      .filter(([name]) => /^EXPO_PUBLIC_(?!API_URL$)/.test(name))
+      .sort(),
+  )
+  const sources = [
+    import.meta.filename,
+    ...configuration,
+    ...['src', 'assets', 'public'].flatMap((name) => filesIn(`${APP}/${name}`)),
+  ]
+
+  return buildIfChanged({ folder, sources, settings }, async () => {
+    console.error('Building the app for the browser…')
+    await runExpo(fingerprint(envFiles, settings))
+    for (const file of filesIn(folder))
+      if (/\.(js|css|ttf)$/.test(file))
+        writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)))
+  })
+}
