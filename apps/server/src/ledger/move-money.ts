@@ -1,11 +1,14 @@
+import { SECOND } from '@delivery-partner/rules'
 import { eraseIfSettled, isDueForErasure } from '../partners/deletion'
 import { lockPresentPartner, updatePartner } from '../partners/partners'
-import { shifted } from '../platform/clock'
+import { earlier, shifted } from '../platform/clock'
 import type { Work } from '../platform/context'
 import { Refusal } from '../platform/refusal'
 import { availablePaise, balanceOf, keptFigures } from './balance'
 import { effectOf, type Movement } from './movements'
 import { cashDeposits, transactions } from './tables'
+
+const LONGEST_LOCK_WAIT_MS = 5 * SECOND
 
 /**
  * The one door for money. It locks the partner, moves the kept balance, stamps
@@ -38,7 +41,10 @@ export async function moveMoney(
   if (isDueForErasure(partner))
     work.afterCommit((platform) => eraseIfSettled(platform, partnerId))
 
-  const row = { partnerId, at: now }
+  // A row is dated after the one that it waited for, but never follows a clock
+  // that was once far ahead.
+  const at = earlier(partner.balanceAt, shifted(now, LONGEST_LOCK_WAIT_MS))
+  const row = { partnerId, at }
   if (movement.cause === 'cash_deposit')
     await db
       .insert(cashDeposits)
