@@ -225,7 +225,7 @@ CREATE TABLE "idempotency_records" (
 	"key_digest" text NOT NULL,
 	"request_digest" text NOT NULL,
 	"outcome" "bytea",
-	"about_partner_id" uuid,
+	"about_partner_ids" uuid[],
 	"expires_at" timestamp (3) with time zone,
 	CONSTRAINT "idempotency_records_caller_key_digest_pk" PRIMARY KEY("caller","key_digest")
 );
@@ -285,12 +285,12 @@ CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","id");--> stat
 CREATE INDEX "orders_unassigned" ON "orders" USING btree ("slot_end") WHERE "orders"."status" in ('waiting', 'rejected', 'expired');--> statement-breakpoint
 CREATE INDEX "orders_to_wake" ON "orders" USING btree ("wake_at") WHERE "orders"."wake_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_overridden" ON "orders" USING btree ("overridden_at") WHERE "orders"."overridden_at" is not null;--> statement-breakpoint
-CREATE INDEX "partners_by_licence_expiry" ON "partners" USING btree ("licence_expiry") WHERE "partners"."kyc_status" <> 'rejected';--> statement-breakpoint
+CREATE INDEX "partners_by_licence_expiry" ON "partners" USING btree ("licence_expiry");--> statement-breakpoint
 CREATE INDEX "partners_leaving" ON "partners" USING btree ("erased_at") WHERE "partners"."deletion_requested_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_payout" ON "payouts" USING btree ("partner_id") WHERE "payouts"."status" in ('requested', 'processing');--> statement-breakpoint
 CREATE INDEX "payouts_by_partner" ON "payouts" USING btree ("partner_id","id");--> statement-breakpoint
 CREATE INDEX "payouts_by_status" ON "payouts" USING btree ("status","id");--> statement-breakpoint
-CREATE INDEX "idempotency_by_partner" ON "idempotency_records" USING btree ("about_partner_id") WHERE "idempotency_records"."about_partner_id" is not null;--> statement-breakpoint
+CREATE INDEX "idempotency_by_partner" ON "idempotency_records" USING gin ("about_partner_ids") WHERE "idempotency_records"."about_partner_ids" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_by_expiry" ON "idempotency_records" USING btree ("expires_at") WHERE "idempotency_records"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_phone" ON "sign_in_codes" USING btree ("phone_digest");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_address" ON "sign_in_codes" USING btree ("address_digest","counts_to_limit");

@@ -1,5 +1,5 @@
 import { istDate, notices } from '@delivery-partner/rules'
-import { and, eq, inArray, lt, sql } from 'drizzle-orm'
+import { and, eq, inArray, lt } from 'drizzle-orm'
 import { notify } from '../notifications/notify'
 import { lockPartner } from '../partners/partners'
 import { type PartnerRow, partners } from '../partners/tables'
@@ -43,12 +43,7 @@ export async function rejectExpiredLicences(platform: Platform) {
       documents,
       and(eq(documents.partnerId, partners.id), isLicenceInUse),
     )
-    .where(
-      and(
-        lt(partners.licenceExpiry, istDate(now)),
-        sql`${partners.kycStatus} <> 'rejected'`,
-      ),
-    )
+    .where(lt(partners.licenceExpiry, istDate(now)))
   for (const { id } of lapsed)
     await platform.transact(async (work) =>
       rejectExpiredLicence(work, await lockPartner(work, id)),

@@ -59,9 +59,7 @@ export const partners = pgTable(
       'online_only_when_cleared',
       sql`not ${table.isOnline} or (${table.kycStatus} = 'approved' and ${table.hasVerifiedAccount} and ${table.deletionRequestedAt} is null)`,
     ),
-    index('partners_by_licence_expiry')
-      .on(table.licenceExpiry)
-      .where(sql`${table.kycStatus} <> 'rejected'`),
+    index('partners_by_licence_expiry').on(table.licenceExpiry),
     index('partners_leaving')
       .on(table.erasedAt)
       .where(sql`${table.deletionRequestedAt} is not null`),

@@ -1,5 +1,5 @@
 import { DAY, type RefusalBody } from '@delivery-partner/rules'
-import { and, eq, lt } from 'drizzle-orm'
+import { and, arrayContains, eq, lt } from 'drizzle-orm'
 import { shifted } from './clock'
 import type { Context, Work } from './context'
 import { found, Refusal } from './refusal'
@@ -15,10 +15,14 @@ interface KeyedRequest {
   content: unknown
 }
 
-const partnerIn = (result: object) =>
-  'partnerId' in result && typeof result.partnerId === 'string'
-    ? result.partnerId
-    : null
+const OPERATIONS = 'operations'
+
+const recordOf = (caller: string, keyDigest: string) =>
+  and(eq(records.caller, caller), eq(records.keyDigest, keyDigest))
+
+const partnersIn = (json: string) => [
+  ...new Set(json.match(/(?<="partnerId":")[^"]+/g)),
+]
 
 /** Runs `write` once for a key, in its transaction, and replays it after. */
 export async function writeOnce<Result extends object>(
@@ -27,13 +31,10 @@ export async function writeOnce<Result extends object>(
   write: () => Promise<Result | Refusal>,
 ): Promise<Result | Refusal> {
   const { db, cipher } = work
-  const caller = partnerId ?? 'operations'
+  const caller = partnerId ?? OPERATIONS
   const keyDigest = cipher.digest(key)
   const requestDigest = cipher.digest(JSON.stringify(content))
-  const thisKey = and(
-    eq(records.caller, caller),
-    eq(records.keyDigest, keyDigest),
-  )
+  const thisKey = recordOf(caller, keyDigest)
 
   // A second request with this key waits here until the first one ends.
   const claimed = await db
@@ -53,25 +54,51 @@ export async function writeOnce<Result extends object>(
   }
 
   const result = await write()
-  const outcome =
-    result instanceof Refusal ? { refusal: result.body } : { result }
+  const outcome = JSON.stringify(
+    result instanceof Refusal ? { refusal: result.body } : { result },
+  )
   await db
     .update(records)
     .set({
-      outcome: cipher.seal(JSON.stringify(outcome)),
-      aboutPartnerId: partnerId ?? partnerIn(result),
+      outcome: cipher.seal(outcome),
+      aboutPartnerIds: partnerId ? null : partnersIn(outcome),
       expiresAt: work.movedMoney ? null : shifted(work.now, KEPT_FOR_MS),
     })
     .where(thisKey)
   return result
 }
 
-/** The keys stay claimed, so that a late retry cannot write a second time. */
-export async function forgetOutcomesAbout({ db }: Context, partnerId: string) {
+/**
+ * Forgets what a partner was answered. In what operations were answered, each
+ * thing of that partner's becomes what `redact` leaves of it. The keys stay
+ * claimed, so that a late retry cannot write a second time.
+ */
+export async function redactOutcomes(
+  { db, cipher }: Context,
+  partnerId: string,
+  redact: (thing: Record<string, unknown>) => object | null,
+) {
   await db
     .update(records)
     .set({ outcome: null })
-    .where(eq(records.aboutPartnerId, partnerId))
+    .where(eq(records.caller, partnerId))
+
+  const naming = await db
+    .select()
+    .from(records)
+    .where(arrayContains(records.aboutPartnerIds, [partnerId]))
+    .orderBy(records.keyDigest)
+    .for('no key update')
+  for (const { keyDigest, outcome } of naming) {
+    if (!outcome) continue
+    const left = JSON.parse(cipher.open(outcome), (_, value) =>
+      value?.partnerId === partnerId ? redact(value) : value,
+    )
+    await db
+      .update(records)
+      .set({ outcome: left.result && cipher.seal(JSON.stringify(left)) })
+      .where(recordOf(OPERATIONS, keyDigest))
+  }
 }
 
 export async function pruneIdempotencyRecords({ db, now }: Context) {

@@ -13,17 +13,18 @@ export const idempotencyRecords = pgTable(
     caller: text().notNull(),
     keyDigest: text().notNull(),
     requestDigest: text().notNull(),
-    /** Null once the partner it is about has been erased. */
+    /** Null once it has been erased with a partner. */
     outcome: sealed(),
-    aboutPartnerId: uuid(),
+    /** The partners named in an outcome that operations were given. */
+    aboutPartnerIds: uuid().array(),
     /** Null for a write that moved money, which is remembered for good. */
     expiresAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.caller, table.keyDigest] }),
     index('idempotency_by_partner')
-      .on(table.aboutPartnerId)
-      .where(isNotNull(table.aboutPartnerId)),
+      .using('gin', table.aboutPartnerIds)
+      .where(isNotNull(table.aboutPartnerIds)),
     index('idempotency_by_expiry')
       .on(table.expiresAt)
       .where(isNotNull(table.expiresAt)),
