@@ -4,7 +4,6 @@ import { createCipher } from './cipher'
 import { type Clock, instantAt } from './clock'
 import type { Platform, Work } from './context'
 import type { Db } from './database/database'
-import { checkSecretKey } from './database/key-check'
 import { openDatabase } from './database/open-database'
 import { createLog } from './log'
 import type { Settings } from './settings'
@@ -30,12 +29,14 @@ export async function openPlatform(
   const log = createLog(settings.LOG_LEVEL, logTo)
   const cipher = createCipher(settings.SECRET_KEY)
   const database = await openDatabase(settings, migrationsFolder, log)
-  const hub = await checkSecretKey(database.db, cipher)
-    .then(() => createHub({ clock, log, databaseUrl: settings.DATABASE_URL }))
-    .catch(async (error: unknown) => {
-      await database.close()
-      throw error
-    })
+  const hub = await createHub({
+    clock,
+    log,
+    databaseUrl: settings.DATABASE_URL,
+  }).catch(async (error: unknown) => {
+    await database.close()
+    throw error
+  })
   const background = createBackground(log)
 
   const context = (db = database.db) => ({

@@ -10,3 +10,10 @@ export const rootCause = (
       ? rootCause(error.cause)
       : error
     : new Error(String(error))
+
+/** What could not be done, and the system's reason, unless it is plain already. */
+export function explained(failure: string, error: unknown) {
+  if (error instanceof PlainError) return error
+  const { message, code } = rootCause(error)
+  return new PlainError(`${failure}: ${message || code}`)
+}

@@ -43,6 +43,7 @@ const environment = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   DATABASE_CONNECTIONS: whole(2, 500).default(10),
+  DATABASE_TIMEOUT_SECONDS: whole(1, 3600).default(40),
   SECRET_KEY: key.optional(),
   OPS_KEY: key.optional(),
   SUPPORT_PHONE: dialable.optional(),
@@ -69,7 +70,10 @@ const environment = z.object({
 
 const NEEDED_IN_PRODUCTION = ['SECRET_KEY', 'OPS_KEY', 'SMS_URL'] as const
 
-export function readSettings(variables: Record<string, string | undefined>) {
+type Variables = Record<string, string | undefined>
+
+/** The settings as given, with no key made and no file touched. */
+export function parseSettings(variables: Variables) {
   const given = Object.entries(variables).map(([name, value]) => [
     name,
     value?.trim() || undefined,
@@ -81,7 +85,11 @@ export function readSettings(variables: Record<string, string | undefined>) {
         .map(({ path, message }) => `${path.join('.')}: ${message}`)
         .join('; '),
     )
+  return data
+}
 
+export function readSettings(variables: Variables) {
+  const data = parseSettings(variables)
   const missing = NEEDED_IN_PRODUCTION.filter((name) => !data[name])
   if (data.NODE_ENV === 'production' && missing.length)
     throw new PlainError(

@@ -4,9 +4,12 @@ import { PlainError } from '../plain-error'
 import { serverFacts } from '../tables'
 import type { Db } from './database'
 
+/** Tells one key from another without giving either away. */
+export const keyMark = (cipher: Cipher) => cipher.digest('key_check')
+
 /** Ties the data to the first key used on it: another could not decrypt it. */
 export async function checkSecretKey(db: Db, cipher: Cipher) {
-  const fact = { name: 'key_check', value: cipher.digest('key_check') }
+  const fact = { name: 'key_check', value: keyMark(cipher) }
   await db.insert(serverFacts).values(fact).onConflictDoNothing()
   const [stored] = await db
     .select()

@@ -1,10 +1,8 @@
 import { SECOND } from '@delivery-partner/rules'
-import { sql } from 'drizzle-orm'
+import { DrizzleQueryError } from 'drizzle-orm'
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
-import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
 import type { Logger } from 'pino'
-import { PlainError, rootCause } from '../plain-error'
 import { type Database, drizzleOptions } from './database'
 
 export const connectionTo = (url: string) => ({
@@ -14,15 +12,25 @@ export const connectionTo = (url: string) => ({
   keepAliveInitialDelayMillis: 10 * SECOND,
 })
 
+/** Any other encoding would fail at the first ₹ or Hindi name. */
+async function checkEncoding(pool: pg.Pool) {
+  const { rows } = await pool.query('show server_encoding')
+  if (!['UTF8', 'SQL_ASCII'].includes(rows[0].server_encoding))
+    throw new Error('its encoding must be UTF8')
+}
+
+const gotNoAnswer = (error: unknown) =>
+  error instanceof DrizzleQueryError &&
+  !(error.cause instanceof pg.DatabaseError)
+
 export async function openPostgres(
   url: string,
-  connections: number,
-  migrationsFolder: string,
   log: Logger,
+  limits?: Pick<pg.PoolConfig, 'max' | 'query_timeout'>,
 ): Promise<Database> {
   const pool = new pg.Pool({
     ...connectionTo(url),
-    max: connections,
+    ...limits,
     // Each connection holds its prepared statements, so none is let go.
     idleTimeoutMillis: 0,
     // A server that vanishes mid-write must not keep its locks.
@@ -33,34 +41,30 @@ export async function openPostgres(
   pool.on('connect', (client) =>
     client.on('error', (err) => log.warn({ err }, 'database connection lost')),
   )
-
-  // Drizzle's own pool transaction never returns a connection whose BEGIN fails.
-  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>()
-  async function onOneConnection<Result>(
-    run: (db: NodePgDatabase) => Promise<Result>,
-  ) {
-    const client = await pool.connect()
-    const handle = handles.get(client) ?? drizzle(client, drizzleOptions)
-    handles.set(client, handle)
-    return run(handle).finally(() => client.release())
-  }
-
-  await onOneConnection(async (db) => {
-    // Servers that start together take turns.
-    await db.execute(sql`select pg_advisory_lock(hashtext('migrations'))`)
-    await migrate(db, { migrationsFolder })
-    await db.execute(sql`select pg_advisory_unlock_all()`)
-  }).catch(async (error: unknown) => {
+  await checkEncoding(pool).catch(async (error: unknown) => {
     await pool.end()
-    const { message, code } = rootCause(error)
-    throw new PlainError(
-      `Cannot use the database at DATABASE_URL: ${message || code}`,
-    )
+    throw error
   })
+
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>()
 
   return {
     db: drizzle(pool, drizzleOptions),
-    transaction: (run) => onOneConnection((db) => db.transaction(run)),
+    // Drizzle's own pool transaction never returns a connection whose BEGIN fails.
+    async transaction(run) {
+      const client = await pool.connect()
+      const handle = handles.get(client) ?? drizzle(client, drizzleOptions)
+      handles.set(client, handle)
+      try {
+        const result = await handle.transaction(run)
+        client.release()
+        return result
+      } catch (error) {
+        // A silent connection is closed: its transaction may still be open.
+        client.release(gotNoAnswer(error))
+        throw error
+      }
+    },
     close: () => pool.end(),
   }
 }
