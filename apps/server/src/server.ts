@@ -1,5 +1,7 @@
+import { writeFile } from 'node:fs/promises'
 import multipart from '@fastify/multipart'
 import type { FastifyPluginAsync } from 'fastify'
+import { backupRoutes } from './backup/routes'
 import { bankAccountRoutes } from './bank-accounts/routes'
 import { deliveryRoutes } from './deliveries/routes'
 import { dispatchRoutes } from './dispatch/routes'
@@ -13,6 +15,7 @@ import { orderRoutes } from './orders/routes'
 import { partnerRoutes } from './partners/routes'
 import { migrationsFolder } from './paths'
 import { payoutRoutes } from './payouts/routes'
+import { addressFile } from './platform/database/data-folder'
 import { createHttp } from './platform/http/create-http'
 import { createGuards } from './platform/http/guards'
 import { healthRoute } from './platform/http/health'
@@ -39,6 +42,7 @@ const subjects = [
   ledgerRoutes,
   payoutRoutes,
   notificationRoutes,
+  backupRoutes,
 ]
 
 interface ServerOptions extends Partial<PlatformOptions> {
@@ -90,6 +94,8 @@ export async function startServer(
           : `Cannot listen on ${host}:${port}: ${message}`,
       )
     })
+  if (!settings.DATABASE_URL)
+    await writeFile(addressFile(settings.DATA_DIR), url)
 
   for (const { everyMs, run } of jobs)
     void platform.background.repeat(everyMs, () => run(platform))
