@@ -1,12 +1,7 @@
-import { SECOND } from '@delivery-partner/rules'
-import closeWithGrace from 'close-with-grace'
 import { readSettings } from '../platform/settings'
 import { startServer } from '../server'
+import { runUntilStopped } from './run-until-stopped'
 
 export async function serve() {
-  const { close, platform } = await startServer(readSettings(process.env))
-  closeWithGrace({ delay: 20 * SECOND }, async ({ err }) => {
-    if (err) platform.log.error({ err }, 'stopping after an uncaught error')
-    await close()
-  })
+  await runUntilStopped(startServer(readSettings(process.env)))
 }
