@@ -1,0 +1,6 @@
+import { installIfStale } from './install.js'
+import { exportWebApp } from './web-export.js'
+
+await installIfStale()
+await exportWebApp()
+await import('./run.js')
