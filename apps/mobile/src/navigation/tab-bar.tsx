@@ -3,7 +3,7 @@ import {
   TabBarLayoutCallbackContext,
 } from '@react-navigation/bottom-tabs'
 import { type ReactNode, use, useState } from 'react'
-import { View } from 'react-native'
+import { type LayoutRectangle, View } from 'react-native'
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -22,21 +22,14 @@ export const tabIcon = (icon: Glyph) =>
     return <Icon icon={icon} size={size} tone={toneOf(focused)} />
   }
 
-function SlidingPill({ index, count }: { index: number; count: number }) {
-  const [width, setWidth] = useState(0)
-  const place = useDerivedValue(() => withSpring(index, springs.slide))
+function SlidingPill({ x, width }: LayoutRectangle) {
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: place.get() * width }],
+    width: withSpring(width, springs.slide),
+    transform: [{ translateX: withSpring(x, springs.slide) }],
   }))
 
   return (
-    <Animated.View
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[
-        { position: 'absolute', top: 0, bottom: 0, width: `${100 / count}%` },
-        slide,
-      ]}
-    >
+    <Animated.View style={[{ position: 'absolute', top: 0, bottom: 0 }, slide]}>
       <View className="flex-1 rounded-full bg-accent" />
     </Animated.View>
   )
@@ -52,6 +45,8 @@ export function TabBar({
 }: BottomTabBarProps & { action?: ReactNode }) {
   const reportLayout = use(TabBarLayoutCallbackContext)
   const colors = useColors()
+  const [places, setPlaces] = useState<Record<number, LayoutRectangle>>({})
+  const focusedPlace = places[state.index]
 
   const tabs = state.routes.map((route, index) => {
     const { title = route.name, tabBarIcon } =
@@ -75,7 +70,10 @@ export function TabBar({
         aria-label={title}
         aria-selected={focused}
         onPress={open}
-        className="min-h-14 flex-1 items-center justify-center rounded-full"
+        onLayout={({ nativeEvent: { layout } }) =>
+          setPlaces((known) => ({ ...known, [index]: layout }))
+        }
+        className="min-h-14 shrink grow items-center justify-center rounded-full px-2"
       >
         {tabBarIcon?.({
           focused,
@@ -108,7 +106,7 @@ export function TabBar({
         style={shadows.floating}
       >
         <View role="tablist" className="flex-row">
-          <SlidingPill index={state.index} count={tabs.length} />
+          {focusedPlace && <SlidingPill {...focusedPlace} />}
           {tabs}
         </View>
       </View>

@@ -13,7 +13,7 @@ const light = {
 
   accent: '#F7A737',
   onAccent: '#111827',
-  accentInk: '#B45309',
+  accentInk: '#AE5009',
   accentTint: '#FEF6EB',
   accentLine: '#FBDCAF',
 

@@ -32,6 +32,7 @@ export function FormScroll({ children, ...props }: ScrollViewProps) {
   return (
     <ScrollView
       ref={scroll}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       scrollEventThrottle={100}

@@ -64,6 +64,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      tabIndex={0}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (

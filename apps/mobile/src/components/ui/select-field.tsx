@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Dimensions, Keyboard, StyleSheet, View } from 'react-native'
+import { Dimensions, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown'
 import { twMerge } from 'tailwind-merge'
 import { shadows, useColors } from '@/theme'
@@ -37,6 +37,14 @@ function ItemRow({ item }: { item: Item }) {
       {item.chosen && <Icon icon={Check} tone="accent" />}
     </Touchable>
   )
+}
+
+/** In a browser the list is a dialog, and the library gives it no name. */
+function nameOpenList(label: string) {
+  if (Platform.OS !== 'web') return
+  document
+    .querySelector('[aria-modal]:not([aria-label])')
+    ?.setAttribute('aria-label', label)
 }
 
 /**
@@ -102,6 +110,7 @@ export function SelectField<Value extends string>({
               accessibilityLabel: field.label,
               initialNumToRender: items.length,
               CellRendererComponent: ItemRow,
+              onLayout: () => nameOpenList(field.label),
             }}
             style={StyleSheet.absoluteFill}
             containerStyle={{

@@ -9,6 +9,7 @@ import {
 } from 'react'
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -25,8 +26,11 @@ import { onBackKey } from './on-back-key'
 import { SheetTitle } from './sheet-title'
 import { CLOSING_MS, type Standing } from './stack'
 
-const GAP_ABOVE = 12
-const FULL_HEIGHT = ['100%']
+// Never the whole room: the library ignores a move to position 0.
+const TALLEST = 0.98
+const FULL_HEIGHT = [`${TALLEST * 100}%`]
+const AT_ONCE = { duration: 0, reduceMotion: ReduceMotion.Always }
+const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 }
 
 const styles = StyleSheet.create({
   room: { flex: 1, pointerEvents: 'box-none' },
@@ -93,8 +97,10 @@ export function SheetPanel({
 }: SheetPanelProps & Standing) {
   const sheet = useRef<BottomSheet>(null)
   const insets = useSafeAreaInsets()
-  const marginTop = insets.top + GAP_ABOVE
-  const [room, setRoom] = useState(useSafeAreaFrame().height - marginTop)
+  const [room, setRoom] = useState(useSafeAreaFrame().height - insets.top)
+  const tallest = room * TALLEST
+  // Told its room, the sheet does not wait a frame to measure it.
+  const container = useSharedValue({ height: room, offset: NO_OFFSET })
   const [handleHeight, setHandleHeight] = useState(0)
 
   useEffect(() => Keyboard.dismiss(), [closing])
@@ -128,7 +134,7 @@ export function SheetPanel({
         <Backdrop closing={closing} onPress={onClose} />
         <AboveKeyboard>
           <View
-            style={[styles.room, { marginTop }]}
+            style={[styles.room, { marginTop: insets.top }]}
             onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
           >
             <HandleContent value={handle}>
@@ -137,8 +143,8 @@ export function SheetPanel({
                 accessible={false}
                 accessibilityRole={null}
                 accessibilityLabel={null}
-                animateOnMount={!urgent}
-                animationConfigs={springs.enter}
+                containerLayoutState={container}
+                animationConfigs={urgent ? AT_ONCE : springs.enter}
                 enableDynamicSizing={!urgent}
                 snapPoints={urgent ? FULL_HEIGHT : undefined}
                 enablePanDownToClose={onClose !== undefined}
@@ -151,8 +157,8 @@ export function SheetPanel({
                 <BottomSheetView
                   style={
                     urgent
-                      ? { height: room }
-                      : { maxHeight: room - handleHeight }
+                      ? { height: tallest }
+                      : { maxHeight: tallest - handleHeight }
                   }
                 >
                   {urgent && (
