@@ -43,9 +43,9 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   { files: ['apps/mobile/**'], extends: [expo] },
+  { ignores: ['apps/mobile/**'], plugins: { import: importPlugin } },
   ts.configs.recommended,
   {
-    plugins: { import: importPlugin },
     languageOptions: { globals: globals.node },
     settings: {
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },

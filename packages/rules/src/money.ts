@@ -1,10 +1,7 @@
 import { limits } from './limits'
 
-export interface Pay {
-  basePaise: number
-  bonusPaise: number
-  tipPaise: number
-}
+export const payParts = ['basePaise', 'bonusPaise', 'tipPaise'] as const
+export type Pay = Record<(typeof payParts)[number], number>
 
 export const totalPay = (pay: Pay) =>
   pay.basePaise + pay.bonusPaise + pay.tipPaise

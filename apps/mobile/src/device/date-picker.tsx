@@ -4,7 +4,7 @@ import DateTimePicker, {
 import dayjs from 'dayjs'
 import { useState, type ReactNode } from 'react'
 import { Keyboard, Platform, TouchableOpacity, View } from 'react-native'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 
 /** Each date is a calendar day, written `YYYY-MM-DD`. */
 export interface DatePickerProps {

@@ -1,7 +1,7 @@
 import { useState, type CSSProperties } from 'react'
 import { View } from 'react-native'
 import type { DatePickerProps } from './date-picker'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 
 const frame: CSSProperties = { position: 'relative', borderRadius: 8 }
 const unseenCover: CSSProperties = {

@@ -14,7 +14,7 @@ import {
   type CaptureResult,
   type LocalFile,
 } from './document-file'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 import { storage } from './storage'
 
 const OPEN_CAMERA = 'device.open-camera'

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 
 const notify = (outcome: Haptics.NotificationFeedbackType) =>
   void succeeds(() => Haptics.notificationAsync(outcome))

@@ -1,7 +1,7 @@
 import type { Point } from '@delivery-partner/rules'
 import { openSettings, openURL } from 'expo-linking'
 import { Linking, Platform } from 'react-native'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 
 const MOBILE = /^[6-9]\d{9}$/
 

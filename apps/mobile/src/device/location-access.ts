@@ -2,7 +2,7 @@ import * as Location from 'expo-location'
 import { Platform } from 'react-native'
 import { accessOf, type Access } from './access'
 import { openAppSettings } from './links'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 
 export interface LocationAccess {
   foreground: Access

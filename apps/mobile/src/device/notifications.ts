@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { accessOf, type Access } from './access'
 import { offerRing } from './offer-ring'
-import { oneAtATime, succeeds } from './promises'
+import { oneAtATime, succeeds } from '../utils/promises'
 
 export type NotificationData = Record<string, unknown>
 

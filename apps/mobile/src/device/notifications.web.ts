@@ -1,6 +1,6 @@
 import { BROWSER_PROMPT_WAIT_MS, type Access } from './access'
 import type { LocalNotification, NotificationData } from './notifications'
-import { answerWithin, succeeds } from './promises'
+import { answerWithin, succeeds } from '../utils/promises'
 
 const accessByPermission: Record<NotificationPermission, Access> = {
   granted: 'granted',

@@ -2,7 +2,7 @@ import { SECOND, type Point } from '@delivery-partner/rules'
 import * as Location from 'expo-location'
 import { defineTask } from 'expo-task-manager'
 import { readLocationAccess } from './location-access'
-import { answerWithin, oneAtATime } from './promises'
+import { answerWithin, oneAtATime } from '../utils/promises'
 
 export interface Fix extends Point {
   accuracyM: number | null

@@ -1,5 +1,5 @@
 import type { Fix, FixHandler, TrackingPlan } from './position'
-import { answerWithin } from './promises'
+import { answerWithin } from '../utils/promises'
 
 let handleFixes: FixHandler | undefined
 let watchId: number | undefined

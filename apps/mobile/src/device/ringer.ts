@@ -5,7 +5,7 @@ import {
 } from 'expo-audio'
 import { Platform, Vibration } from 'react-native'
 import { offerRing } from './offer-ring'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 
 let ringing = false
 let player: AudioPlayer | undefined

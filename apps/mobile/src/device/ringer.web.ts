@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset'
 import { offerRing } from './offer-ring'
-import { succeeds } from './promises'
+import { succeeds } from '../utils/promises'
 
 let audio: HTMLAudioElement | undefined
 

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store'
-import { oneAtATime } from './promises'
+import { oneAtATime } from '../utils/promises'
 import { storage } from './storage'
 
 const TOKENS = 'tokens'

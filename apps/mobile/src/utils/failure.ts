@@ -17,3 +17,12 @@ export class Refused extends Error {
 export class NoConnection extends Error {
   override readonly name = 'NoConnection'
 }
+
+/** The phone's storage is full or cannot be read. */
+export class NotStored extends Error {
+  override readonly name = 'NotStored'
+}
+
+/** A no that sending the same request again would not change. */
+export const isFinalRefusal = (error: unknown): error is Refused =>
+  error instanceof Refused && error.status !== 401 && error.status !== 429

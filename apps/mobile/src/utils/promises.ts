@@ -30,3 +30,14 @@ export function oneAtATime() {
     return result
   }
 }
+
+/** Calls made while the job runs share one further run, which starts after it. */
+export function coalesced(job: () => Promise<void>) {
+  const inTurn = oneAtATime()
+  let waiting: Promise<void> | null = null
+  return () =>
+    (waiting ??= inTurn(() => {
+      waiting = null
+      return job()
+    }))
+}

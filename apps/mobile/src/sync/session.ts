@@ -1,0 +1,132 @@
+import { SECOND } from '@delivery-partner/rules'
+import { z } from 'zod'
+import { createApi } from '../api'
+import type { Authorised } from '../api/authorise'
+import { succeeds } from '../utils/promises'
+import { createActions } from './actions'
+import { createCache } from './cache'
+import { createEventStream } from './event-stream'
+import { createMirror } from './mirror'
+import type { Parts } from './parts'
+import type { Fix, Phone } from './phone'
+import { createShelf } from './saved'
+import type { ServerClock } from './server-clock'
+import { createStatus } from './status'
+
+const PING_EVERY_MS = { online: 15 * SECOND, delivering: 5 * SECOND }
+
+/** Everything that runs for one signed-in partner, with or without a screen. */
+export async function openSession(
+  phone: Phone,
+  clock: ServerClock,
+  auth: Authorised,
+  partnerId: string,
+) {
+  const shelf = createShelf(phone, partnerId)
+  const [api, cache, status] = [
+    createApi(auth.call),
+    createCache(),
+    createStatus(),
+  ]
+  const parts: Parts = { phone, clock, api, cache, status, saved: shelf.saved }
+  const mirror = createMirror(parts)
+  const { partner, order, offers, pings, catchUp } = mirror
+  const actions = createActions(parts, mirror)
+  const stream = createEventStream(parts, auth, mirror)
+  const push = phone.pushChannel(mirror.pushes.listen)
+  const clockOffset = shelf.saved('clock', {
+    shape: z.number(),
+    empty: 0,
+    onChange: clock.assume,
+  })
+  let trackedEveryMs: number | null | undefined
+  let isClosed = false
+
+  function pingEveryMs() {
+    // From the tap on, as Android changes the rate only while the app is in front.
+    if (order.active() || status.getState().acceptingId)
+      return PING_EVERY_MS.delivering
+    return partner.current()?.isOnline ? PING_EVERY_MS.online : null
+  }
+
+  /** Brings tracking, the stream and the stored clock in line with the state. */
+  function reconcile() {
+    if (isClosed) return
+    const everyMs = pingEveryMs()
+    if (everyMs !== trackedEveryMs) phone.track((trackedEveryMs = everyMs))
+    stream.setWanted(phone.isInFront() || everyMs !== null)
+    if (Math.abs(clock.offsetMs() - clockOffset.get()) > SECOND)
+      void clockOffset.set(clock.offsetMs())
+  }
+
+  /** Call whenever the app comes to the front or leaves it. */
+  async function onForegroundChange() {
+    trackedEveryMs = undefined
+    reconcile()
+    await offers.check()
+    if (!phone.isInFront()) return
+    stream.check()
+    stream.retryNow()
+    await catchUp.all()
+  }
+
+  /** A run of the location task, which in a pocket is the only time that we have. */
+  async function onFixes(fixes: Fix[]) {
+    const lastFix = fixes.at(-1)
+    if (lastFix) status.setState({ lastFix })
+    const everyMs = pingEveryMs()
+    stream.check()
+    await Promise.all([
+      offers.check(),
+      catchUp.on('steps'),
+      everyMs &&
+        succeeds(() => pings.record(fixes, everyMs).then(catchUp.retryFailed)),
+    ])
+  }
+
+  await shelf.load()
+  await offers.check()
+  const subscriptions = [
+    cache
+      .getQueryCache()
+      .subscribe(({ type }) => type === 'updated' && reconcile()),
+    status.subscribe(reconcile),
+    push.onMessage(async (notification) => {
+      const isNew = await mirror.announce(notification)
+      if (isNew && notification.kind !== 'order_update')
+        await catchUp.on('partner')
+    }),
+    push.onOpen(actions.openNotification),
+  ]
+  void onForegroundChange()
+
+  return {
+    ...actions,
+    partnerId,
+    api,
+    cache,
+    status,
+    now: clock.now,
+    registerForPushes: push.register,
+    onForegroundChange,
+    onFixes,
+
+    async refresh() {
+      stream.retryNow()
+      await Promise.all([catchUp.all(), cache.invalidateQueries()])
+    },
+
+    async close(options: { forgetAll: boolean }) {
+      isClosed = true
+      auth.revoke()
+      for (const unsubscribe of subscriptions) unsubscribe()
+      stream.setWanted(false)
+      phone.track(null)
+      await offers.withdraw()
+      await shelf.close(options)
+      cache.clear()
+    },
+  }
+}
+
+export type Session = Awaited<ReturnType<typeof openSession>>
