@@ -1,2 +1,2 @@
 export { i18n, type Language, languageNames } from './instance'
-export { causeText, failureText, noticeText } from './texts'
+export { causeText, failureText, noticeText, refusalText } from './texts'

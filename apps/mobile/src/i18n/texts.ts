@@ -4,9 +4,10 @@ import {
   type NoticeKey,
   notices,
   type Notification,
+  type RefusalCode,
   refusals,
 } from '@delivery-partner/rules'
-import { NoConnection, Refused } from '@/utils/failure'
+import { NoConnection, NotStored, Refused } from '@/utils/failure'
 import { i18n } from './instance'
 
 const isNoticeKey = (key: string): key is NoticeKey =>
@@ -35,10 +36,21 @@ export function noticeText({
 export const causeText = (message: string): string =>
   isInputCause(message) ? i18n.t(`causes.${message}`) : message
 
-export function failureText(error: unknown): string {
-  if (error instanceof NoConnection) return i18n.t('common.noConnection')
-  if (!(error instanceof Refused)) return i18n.t('common.failed')
+const isRefusalCode = (code: string): code is RefusalCode =>
+  Object.hasOwn(refusals, code)
 
-  const { code, message } = error.body
-  return Object.hasOwn(refusals, code) ? i18n.t(`refusals.${code}`) : message
+export const refusalText = ({
+  code,
+  message,
+}: {
+  code: string
+  message: string
+}): string => (isRefusalCode(code) ? i18n.t(`refusals.${code}`) : message)
+
+export function failureText(error: unknown): string {
+  if (error instanceof Refused) return refusalText(error.body)
+  if (error instanceof NotStored) return i18n.t('common.notStored')
+  return i18n.t(
+    error instanceof NoConnection ? 'common.noConnection' : 'common.failed',
+  )
 }

@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from 'react'
+import { isInFront, onForegroundChange } from '@/device/foreground'
+
+export const useIsAppInFront = () =>
+  useSyncExternalStore(onForegroundChange, isInFront)
