@@ -27,9 +27,12 @@ export const dateInput = z.iso
   .refine((text) => text >= '1900' && text < '2200', because('date_format'))
 
 export const signedPaise = z
-  .int(because('amount_whole_paise'))
+  .number({
+    error: ({ input }) => (input == null ? 'required' : 'amount_whole_paise'),
+  })
   .min(-limits.amountPaise, because('amount_limit'))
   .max(limits.amountPaise, because('amount_limit'))
+  .int(because('amount_whole_paise'))
 
 export const paise = signedPaise.min(0, because('amount_negative'))
 

@@ -2,9 +2,9 @@ import { limits } from '../limits'
 import { plainCharacters } from './characters'
 import { type Refuse, typedValue } from './typed-value'
 
-const CURRENCY = '(?:₹|₨|INR|RUPEES?|R[SE]\\.?|रुपये|रुपए|र[ुू]\\.?)'
-const BEFORE_FIGURE = new RegExp(`^([+-]?) ?${CURRENCY} ?`)
-const AFTER_FIGURE = new RegExp(`(?: ?/[-=])?(?: ?${CURRENCY})?(?: ONLY)?$`)
+const CURRENCY = '(?:₹|RUPEES?|र[ुू]प(?:ये|या|ए)|(?:₨|INR|R[SE]|र[ुू])[.॰]?)'
+const BEFORE_FIGURE = new RegExp(`^([+-]?) ?${CURRENCY}:? ?`)
+const AFTER_FIGURE = new RegExp(`(?: ?(?:/ ?[-=]|${CURRENCY})){0,2}(?: ONLY)?$`)
 // Ungrouped, or grouped the Indian or the international way.
 const WHOLE_RUPEES =
   /^(?:\d+|[1-9]\d?(?:[, ]\d\d)*[, ]\d{3}|[1-9]\d{0,2}(?:[, ]\d{3})+)$/

@@ -1,6 +1,6 @@
 import { limits } from '../limits'
 import type { InputCause } from './causes'
-import { withoutSeparators } from './characters'
+import { plainCharacters, withoutSeparators } from './characters'
 import { typedValue } from './typed-value'
 
 const MASK = /[*•]|XXX/
@@ -14,8 +14,14 @@ export const phoneNumber = typedValue(withoutSeparators, (text, refuse) => {
   return refuse(/^\+(?!91)/.test(text) ? 'phone_country' : 'phone_length')
 })
 
+// A spreadsheet's "123456789.0" keeps its dot and is refused, or it would gain a digit.
+function ungrouped(typed: string) {
+  const plain = plainCharacters(typed)
+  return /^[\d,]{5,}\.00?$/.test(plain) ? plain : withoutSeparators(plain)
+}
+
 const digits = (fewest: number, most: number, wrongLength: InputCause) =>
-  typedValue(withoutSeparators, (text, refuse) => {
+  typedValue(ungrouped, (text, refuse) => {
     if (MASK.test(text)) return refuse('masked')
     if (/\D/.test(text)) return refuse('digits_only')
     return text.length >= fewest && text.length <= most
@@ -60,8 +66,9 @@ export const licenceNumber = lettersAndDigits(
 )
 
 // State, district, series and number; the same with no series; Bharat series.
+// An O or I where a digit would also fit is most likely a mistyped 0 or 1.
 export const vehicleNumber = lettersAndDigits(
-  /^(?:[A-Z]{2}\d{1,2}(?:[A-Z]{1,3}\d{1,4}|\d{4})|\d{2}BH\d{4}[A-Z]{1,2})$/,
+  /^(?!..\d[OI]|.*[OI]\d{1,3}$)(?:[A-Z]{2}\d{1,2}(?:[A-Z]{1,3}\d{1,4}|\d{4})|\d{2}BH\d{4}[A-Z]{1,2})$/,
   'vehicle_format',
   // High-security plates print IND beside the number.
   (typed) => withoutSeparators(typed).replace(/^IND(?=[A-Z]{2}|\d\dBH)/, ''),
