@@ -24,17 +24,14 @@ export const numberFields: Partial<
 export const documentOf = (partnerId: string, type: DocumentType) =>
   and(eq(documents.partnerId, partnerId), eq(documents.type, type))
 
-export const listDocuments = ({ db }: Context, partnerId: string) =>
-  db
-    .select()
-    .from(documents)
-    .where(eq(documents.partnerId, partnerId))
-    .orderBy(documents.id)
+const listDocuments = ({ db }: Context, partnerId: string) =>
+  db.select().from(documents).where(eq(documents.partnerId, partnerId))
 
+/** Added last to first, since lists give the newest first. */
 export async function addBlankDocuments({ db }: Work, partnerId: string) {
   await db
     .insert(documents)
-    .values(documentTypes.map((type) => ({ partnerId, type })))
+    .values(documentTypes.map((type) => ({ partnerId, type })).reverse())
 }
 
 /** Follows every change to the documents of a locked partner. */

@@ -12,10 +12,15 @@ const isLicenceInUse = and(
   inArray(documents.status, ['pending', 'approved']),
 )
 
-/** A licence holds through its last day in India. True if this one has run out. */
+/** A licence holds through its last day in India. */
+export const hasExpiredLicence = (
+  { now }: Work,
+  { licenceExpiry }: PartnerRow,
+) => licenceExpiry !== null && licenceExpiry < istDate(now)
+
+/** True if the licence has run out. */
 export async function rejectExpiredLicence(work: Work, partner: PartnerRow) {
-  if (!partner.licenceExpiry || partner.licenceExpiry >= istDate(work.now))
-    return false
+  if (!hasExpiredLicence(work, partner)) return false
   const [licence] = await work.db
     .update(documents)
     .set({

@@ -6,6 +6,7 @@ import { lockOwnerOf } from '../partners/partners'
 import type { Context, Work } from '../platform/context'
 import { found, Refusal } from '../platform/refusal'
 import { refreshKycStatus } from './documents'
+import { hasExpiredLicence } from './licence-expiry'
 import { documentFiles, documents } from './tables'
 
 export async function reviewDocument(
@@ -19,6 +20,15 @@ export async function reviewDocument(
   )
   if (row.status === 'not_uploaded')
     throw new Refusal('wrong_status', { status: row.status })
+  if (
+    row.type === 'driving_licence' &&
+    review.status === 'approved' &&
+    hasExpiredLicence(work, partner)
+  )
+    throw new Refusal('wrong_status', {
+      status: row.status,
+      message: 'this licence has expired',
+    })
 
   // An Aadhaar image shows the whole number, which must not be kept.
   const erasesFiles = row.type === 'aadhaar'

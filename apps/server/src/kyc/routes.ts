@@ -1,25 +1,35 @@
-import { documentSchema, documentTypes, pageOf } from '@delivery-partner/rules'
+import {
+  documentSchema,
+  documentTypes,
+  pageOf,
+  pageQuery,
+} from '@delivery-partner/rules'
 import {
   documentReviewRequest,
   opsDocumentQuery,
 } from '@delivery-partner/rules/ops'
 import { z } from 'zod'
-import { readOwnedPage } from '../platform/database/paging'
+import type { Context } from '../platform/context'
+import { type OwnedQuery, readOwnedPage } from '../platform/database/paging'
 import type { Router } from '../platform/http/router'
-import { listDocuments } from './documents'
 import { readDocumentFile, reviewDocument } from './review'
 import { documents } from './tables'
 import { uploadDocument } from './upload'
 import { readUploadForm, uploadForm } from './upload-form'
 
+const pageOfDocuments = ({ db }: Context, query: OwnedQuery) =>
+  readOwnedPage(db.select().from(documents), documents, query)
+
 export function kycRoutes({ partner, operations, platform }: Router) {
   partner.read(
     'GET /documents',
-    { summary: 'The five KYC documents', reply: pageOf(documentSchema) },
-    async (context, { partnerId }) => ({
-      items: await listDocuments(context, partnerId),
-      nextCursor: null,
-    }),
+    {
+      summary: 'The five KYC documents',
+      query: pageQuery,
+      reply: pageOf(documentSchema),
+    },
+    (context, { partnerId, query }) =>
+      pageOfDocuments(context, { ...query, partnerId }),
   )
 
   partner.write(
@@ -45,8 +55,7 @@ export function kycRoutes({ partner, operations, platform }: Router) {
       query: opsDocumentQuery,
       reply: pageOf(documentSchema),
     },
-    ({ db }, { query }) =>
-      readOwnedPage(db.select().from(documents), documents, query),
+    (context, { query }) => pageOfDocuments(context, query),
   )
 
   operations.write(

@@ -13,7 +13,11 @@ const FORM_LIMITS = {
   fieldSize: 4096,
 }
 
-const SIGNATURES = { 'image/jpeg': '\xff\xd8\xff', 'application/pdf': '%PDF-' }
+const SIGNATURES = {
+  'image/jpeg': /^\xff\xd8\xff/,
+  // Some sites put a byte order mark or blank lines first, which readers allow.
+  'application/pdf': /^(?:\xef\xbb\xbf)?\s*%PDF-/,
+}
 
 export class UploadedFile {
   constructor(
@@ -50,10 +54,12 @@ async function readFile(part: MultipartFile) {
         once(part.file, 'limit').then(() => null),
       ])
   if (!bytes) throw invalidInput({ [part.fieldname]: 'file_size' })
+  // How a form sends a file that was not chosen.
+  if (!bytes.length && !part.filename) return undefined
 
-  const start = bytes.toString('latin1', 0, 8)
+  const start = bytes.toString('latin1', 0, 1024)
   const match = Object.entries(SIGNATURES).find(([, signature]) =>
-    start.startsWith(signature),
+    signature.test(start),
   )
   if (!match) throw invalidInput({ [part.fieldname]: 'file_type' })
   return new UploadedFile(bytes, match[0])
@@ -63,9 +69,12 @@ async function readFile(part: MultipartFile) {
 export async function readUploadForm(request: FastifyRequest) {
   const form: Record<string, unknown> = {}
   try {
-    for await (const part of request.parts({ limits: FORM_LIMITS }))
+    for await (const part of request.parts({ limits: FORM_LIMITS })) {
+      if (part.fieldname in form)
+        throw invalidInput({ [part.fieldname]: 'send this once only' })
       form[part.fieldname] =
-        part.type === 'file' ? await readFile(part) : part.value
+        part.type === 'file' ? await readFile(part) : part.value || undefined
+    }
   } catch (error) {
     // Discard the rest, or a client that is still sending never sees the refusal.
     request.raw.unpipe().resume()
