@@ -2,34 +2,41 @@ import {
   bankAccountRequest,
   bankAccountSchema,
   pageOf,
+  pageQuery,
 } from '@delivery-partner/rules'
 import {
   bankReviewRequest,
   opsBankAccountQuery,
   opsBankAccountSchema,
 } from '@delivery-partner/rules/ops'
-import { mapPage, readOwnedPage } from '../platform/database/paging'
+import type { Context } from '../platform/context'
+import {
+  mapPage,
+  type OwnedQuery,
+  readOwnedPage,
+} from '../platform/database/paging'
 import type { Router } from '../platform/http/router'
 import {
   addAccount,
   deleteAccount,
-  listAccounts,
   makePrimary,
   reviewAccount,
 } from './bank-accounts'
 import { bankAccounts } from './tables'
+
+const pageOfAccounts = ({ db }: Context, query: OwnedQuery) =>
+  readOwnedPage(db.select().from(bankAccounts), bankAccounts, query)
 
 export function bankAccountRoutes({ partner, operations }: Router) {
   partner.read(
     'GET /bank-accounts',
     {
       summary: 'The partner’s bank accounts',
+      query: pageQuery,
       reply: pageOf(bankAccountSchema),
     },
-    async (context, { partnerId }) => ({
-      items: await listAccounts(context, partnerId),
-      nextCursor: null,
-    }),
+    (context, { partnerId, query }) =>
+      pageOfAccounts(context, { ...query, partnerId }),
   )
 
   partner.write(
@@ -64,18 +71,11 @@ export function bankAccountRoutes({ partner, operations }: Router) {
       query: opsBankAccountQuery,
       reply: pageOf(opsBankAccountSchema),
     },
-    async ({ db, cipher }, { query }) =>
-      mapPage(
-        await readOwnedPage(
-          db.select().from(bankAccounts),
-          bankAccounts,
-          query,
-        ),
-        (account) => ({
-          ...account,
-          accountNumber: cipher.open(account.accountEncrypted),
-        }),
-      ),
+    async (context, { query }) =>
+      mapPage(await pageOfAccounts(context, query), (account) => ({
+        ...account,
+        accountNumber: context.cipher.open(account.accountEncrypted),
+      })),
   )
 
   operations.write(
