@@ -7,8 +7,8 @@ import { shifted } from '../platform/clock'
 import type { Platform, Work } from '../platform/context'
 import { Refusal } from '../platform/refusal'
 import { takeOffline } from './duty'
-import { erase } from './erase'
-import { erasureWaitsOf, lockPartner, updatePartner } from './partners'
+import { erase, lockForErasure } from './erase'
+import { erasureWaitsOf, updatePartner } from './partners'
 import { type PartnerRow, partners } from './tables'
 
 export const isDueForErasure = (partner: PartnerRow) =>
@@ -18,7 +18,7 @@ export const isDueForErasure = (partner: PartnerRow) =>
 
 export async function requestDeletion(work: Work, partnerId: string) {
   // Offline first: that closes the open offer, so no accept can slip in below.
-  const before = await takeOffline(work, await lockPartner(work, partnerId))
+  const before = await takeOffline(work, await lockForErasure(work, partnerId))
   if (await readActiveOrder(work, partnerId)) throw new Refusal('order_active')
   if (availablePaise(before) > 0) throw new Refusal('balance_remaining')
 
@@ -32,7 +32,7 @@ export async function requestDeletion(work: Work, partnerId: string) {
 
 export const eraseIfSettled = (platform: Platform, partnerId: string) =>
   platform.transact(async (work) => {
-    if (isDueForErasure(await lockPartner(work, partnerId)))
+    if (isDueForErasure(await lockForErasure(work, partnerId)))
       await erase(work, partnerId)
   })
 

@@ -10,7 +10,7 @@ import { payouts } from '../payouts/tables'
 import type { Work } from '../platform/context'
 import { redactOutcomes } from '../platform/idempotency'
 import { endSession } from '../sign-in/sessions'
-import { updatePartner } from './partners'
+import { lockPartner, updatePartner } from './partners'
 
 const blankProfile = Object.fromEntries(
   Object.keys(profileSchema.shape).map((field) => [field, null]),
@@ -36,23 +36,37 @@ function redact(thing: Record<string, unknown>) {
   }
 }
 
-async function eraseFromOrders({ db }: Work, partnerId: string) {
-  // Offers are indexed by partner; orders and their events are not.
-  const offered = db
+// Offers are indexed by partner; orders and their events are not.
+const offeredTo = ({ db }: Work, partnerId: string) =>
+  db
     .select({ id: offers.orderId })
     .from(offers)
     .where(eq(offers.partnerId, partnerId))
-  await db
+
+const overriddenBy = (work: Work, partnerId: string) =>
+  and(
+    inArray(orders.id, offeredTo(work, partnerId)),
+    eq(orders.partnerId, partnerId),
+    isNotNull(orders.overrideReason),
+  )
+
+/** Orders before the partner, as everywhere, or a rating could deadlock with it. */
+export async function lockForErasure(work: Work, partnerId: string) {
+  await work.db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(overriddenBy(work, partnerId))
+    .orderBy(orders.id)
+    .for('no key update')
+  return lockPartner(work, partnerId)
+}
+
+async function eraseFromOrders(work: Work, partnerId: string) {
+  await work.db
     .update(orders)
     .set(blankOrder)
-    .where(
-      and(
-        inArray(orders.id, offered),
-        eq(orders.partnerId, partnerId),
-        isNotNull(orders.overrideReason),
-      ),
-    )
-  await db
+    .where(overriddenBy(work, partnerId))
+  await work.db
     .update(orderEvents)
     .set({
       ...blankEvent,
@@ -60,7 +74,7 @@ async function eraseFromOrders({ db }: Work, partnerId: string) {
     })
     .where(
       and(
-        inArray(orderEvents.orderId, offered),
+        inArray(orderEvents.orderId, offeredTo(work, partnerId)),
         eq(orderEvents.partnerId, partnerId),
       ),
     )
