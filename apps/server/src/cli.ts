@@ -21,6 +21,20 @@ program
 
 addOpsCommand(program)
 
+program
+  .command('backup <file>')
+  .description('write all the data to a new file')
+  .action(async (file: string) =>
+    (await import('./backup/commands')).backup(file),
+  )
+
+program
+  .command('restore <file>')
+  .description('fill an empty database from a backup')
+  .action(async (file: string) =>
+    (await import('./backup/commands')).restore(file),
+  )
+
 await program.parseAsync().catch((error: unknown) => {
   // The system's own errors, such as a missing file, also fit on a line.
   const isPlain =

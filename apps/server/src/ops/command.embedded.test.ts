@@ -40,7 +40,7 @@ test.each([
 test('a wrong key and a missing one are named, and none is made', async () => {
   const settings = { OPS_URL: server.url, DATA_DIR: scratchFolder() }
   expect(
-    await runCommand(['ops', 'audit'], { ...settings, OPS_KEY: 'other' }),
+    await runCommand(['ops', 'audit'], { ...settings, OPS_KEY: ID }),
   ).toEqual(oneLineFailure(/key is missing or wrong/))
   expect(await runCommand(['ops', 'audit'], settings)).toEqual(
     oneLineFailure(/OPS_KEY is not set/),

@@ -1,8 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs'
 import { isIPv6 } from 'node:net'
-import { addressFile, demoFolder } from '../demo/folder'
-import { DEFAULT_DATA_DIR, keptKeys, keysFile } from '../platform/kept-keys'
+import { demoFolder } from '../demo/folder'
+import { addressFile } from '../platform/database/data-folder'
+import { keptKeys, keysFile } from '../platform/kept-keys'
 import { PlainError } from '../platform/plain-error'
+import { parseSettings } from '../platform/settings'
 import type { Connection } from './caller'
 
 export interface ServerChoice {
@@ -16,7 +18,7 @@ const keptOpsKey = (dataDir: string) =>
 function demoConnection(variables: NodeJS.ProcessEnv): Connection {
   const folder = demoFolder(variables)
   if (!existsSync(addressFile(folder)))
-    throw new PlainError(`No demo has run in ${folder}. Start it first.`)
+    throw new PlainError(`No demo is running in ${folder}. Start it first.`)
   return {
     url: readFileSync(addressFile(folder), 'utf8'),
     token: keptOpsKey(folder),
@@ -29,23 +31,19 @@ export function findServer(
   variables: NodeJS.ProcessEnv,
 ): Connection {
   if (choice.demo) return demoConnection(variables)
-  const setting = (name: string) => variables[name]?.trim() || undefined
+  const { HOST, PORT, DATA_DIR, OPS_KEY } = parseSettings(variables)
 
-  const host = setting('HOST') ?? '127.0.0.1'
-  const url =
-    choice.url ??
-    setting('OPS_URL') ??
-    `http://${isIPv6(host) ? `[${host}]` : host}:${setting('PORT') ?? 3000}`
+  const listening = `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`
+  const url = choice.url?.trim() ?? (variables.OPS_URL?.trim() || listening)
   if (!/^https?:\/\/[^?#@]+$/i.test(url) || !URL.canParse(url))
     throw new PlainError(
       `"${url}" is not a server's address, like https://delivery.example.com`,
     )
 
-  const dataDir = setting('DATA_DIR') ?? DEFAULT_DATA_DIR
-  const token = setting('OPS_KEY') ?? keptOpsKey(dataDir)
+  const token = OPS_KEY ?? keptOpsKey(DATA_DIR)
   if (!token)
     throw new PlainError(
-      `No operations key: OPS_KEY is not set, and there is no ${keysFile(dataDir)}. For the demo, add --demo.`,
+      `No operations key: OPS_KEY is not set, and there is no ${keysFile(DATA_DIR)}. For the demo, add --demo.`,
     )
   return { url: url.replace(/\/+$/, ''), token }
 }
