@@ -21,6 +21,12 @@ export function useScratchPaths() {
   return () => join(folder, randomUUID())
 }
 
+/** The settings that name a test server's database. */
+export function placeOf(server) {
+  const { DATA_DIR, DATABASE_URL } = server.platform.settings
+  return { DATA_DIR, DATABASE_URL }
+}
+
 export const rowsOf = async (db, query) => (await db.execute(query)).rows
 
 export async function tableNames(db) {
@@ -43,6 +49,16 @@ export async function fingerprint({ transaction }) {
     return rowsOf(db, digests.join(' union all '))
   })
   return Object.fromEntries(tables.map(({ name, digest }) => [name, digest]))
+}
+
+/** Waits for the one thing that a server changes unasked: its SMS queue. */
+export async function fingerprintAtRest({ platform: { database } }) {
+  await vi.waitUntil(
+    async () =>
+      !(await rowsOf(database.db, 'select 1 from handover_messages')).length,
+    15_000,
+  )
+  return fingerprint(database)
 }
 
 /** Looks into a database that no server holds. */

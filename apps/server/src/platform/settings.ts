@@ -1,25 +1,17 @@
 import { phoneNumber, withoutSeparators } from '@delivery-partner/rules'
 import { z } from 'zod'
+import { trustedProxies } from './http/trust-proxy'
 import { DEFAULT_DATA_DIR, keptKeys } from './kept-keys'
 import { PlainError } from './plain-error'
+import { smsSettings } from './sms-settings'
 
 const key = z.string().min(32, 'must have at least 32 characters')
 const whole = (least: number, most: number) =>
-  z.coerce.number('must be a number').int().min(least).max(most)
-const smsText = z.string().includes('{code}', 'must contain {code}')
-
-const json = <Value>(shape: z.ZodType<Value>) =>
-  z
-    .string()
-    .transform((text, context): unknown => {
-      try {
-        return JSON.parse(text)
-      } catch {
-        context.addIssue('must be a JSON object')
-        return z.NEVER
-      }
-    })
-    .pipe(shape)
+  z.coerce
+    .number(`must be a whole number from ${least} to ${most}`)
+    .int()
+    .min(least)
+    .max(most)
 
 // Support may be a landline or a toll-free number, which is dialled as given.
 const dialable = z
@@ -30,12 +22,14 @@ const dialable = z
   .pipe(z.string().regex(/^\+?\d{3,15}$/, 'must be a phone number'))
 
 const environment = z.object({
-  NODE_ENV: z.string().optional(),
+  NODE_ENV: z.string().toLowerCase().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: whole(0, 65535).default(3000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: trustedProxies.default(0),
   LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
     .default('info'),
   DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
   DATABASE_URL: z
@@ -45,27 +39,17 @@ const environment = z.object({
   DATABASE_CONNECTIONS: whole(2, 500).default(10),
   DATABASE_TIMEOUT_SECONDS: whole(1, 3600).default(40),
   SECRET_KEY: key.optional(),
-  OPS_KEY: key.optional(),
+  OPS_KEY: key
+    .regex(/^[ -~]*$/, 'must be ASCII, to fit in a header')
+    .optional(),
   SUPPORT_PHONE: dialable.optional(),
   OFFER_SECONDS: whole(1, 86_400).default(45),
-  OFFER_RADIUS_KM: z.coerce.number('must be a number').positive().default(10),
+  OFFER_RADIUS_KM: z.coerce
+    .number('must be a number above 0')
+    .positive()
+    .default(10),
   REQUESTS_PER_MINUTE: whole(1, 1e9).default(3000),
-  SMS_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an http(s) address' })
-    .optional(),
-  SMS_HEADERS: json(z.record(z.string(), z.string())).default({}),
-  SMS_BODY: json(z.record(z.string(), z.json())).default({
-    to: '{to}',
-    text: '{text}',
-  }),
-  SMS_SIGN_IN_TEXT: smsText.default(
-    '{code} is your Delivery Partner sign-in code. Do not share it.',
-  ),
-  SMS_HANDOVER_TEXT: smsText.default(
-    '{code} is your delivery code. Give it to the delivery partner when you get your order.',
-  ),
-  SMS_SIGN_IN_TEMPLATE_ID: z.string().default(''),
-  SMS_HANDOVER_TEMPLATE_ID: z.string().default(''),
+  ...smsSettings,
 })
 
 const NEEDED_IN_PRODUCTION = ['SECRET_KEY', 'OPS_KEY', 'SMS_URL'] as const

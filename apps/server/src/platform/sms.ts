@@ -1,5 +1,7 @@
+import { unescape } from 'node:querystring'
 import { SECOND } from '@delivery-partner/rules'
 import type { Settings } from './settings'
+import { PLACEHOLDER } from './sms-settings'
 
 export const SMS_TIMEOUT_MS = 8 * SECOND
 
@@ -16,7 +18,15 @@ export interface Sms {
 export type SendSms = (sms: Sms) => Promise<void>
 
 const fill = (template: string, values: Record<string, string | undefined>) =>
-  template.replace(/{(\w+)}/g, (whole, name: string) => values[name] ?? whole)
+  template.replace(PLACEHOLDER, (_, name: string) => values[name] ?? '')
+
+const asForm = (json: string) =>
+  new URLSearchParams(
+    Object.entries(JSON.parse(json)).map(([name, value]): [string, string] => [
+      name,
+      typeof value === 'string' ? value : JSON.stringify(value),
+    ]),
+  )
 
 const printSms: SendSms = async ({ purpose, phone, code, order }) =>
   console.log(
@@ -26,13 +36,19 @@ const printSms: SendSms = async ({ purpose, phone, code, order }) =>
   )
 
 export function createSmsSender(settings: Settings): SendSms {
-  const url = settings.SMS_URL
-  if (!url) return printSms
+  if (!settings.SMS_URL) return printSms
 
+  const url = new URL(settings.SMS_URL)
   const headers = new Headers(settings.SMS_HEADERS)
+  // `fetch` refuses an address with a login in it, and quotes it in the error.
+  if (url.username || url.password) {
+    const login = Buffer.from(unescape(`${url.username}:${url.password}`))
+    headers.set('authorization', `Basic ${login.toString('base64')}`)
+    url.username = url.password = ''
+  }
   if (!headers.has('content-type'))
     headers.set('content-type', 'application/json')
-  const wantsForm = headers.get('content-type')?.includes('urlencoded')
+  const wantsForm = /urlencoded/i.test(headers.get('content-type') ?? '')
 
   return async (sms) => {
     const [text, templateId] =
@@ -52,12 +68,15 @@ export function createSmsSender(settings: Settings): SendSms {
     const reply = await fetch(url, {
       method: 'POST',
       headers,
-      body: wantsForm ? new URLSearchParams(JSON.parse(json)) : json,
+      body: wantsForm ? asForm(json) : json,
       // A redirect would turn the POST into a GET that sends nothing.
-      redirect: 'error',
+      redirect: 'manual',
       signal: AbortSignal.timeout(SMS_TIMEOUT_MS),
     })
-    await reply.body?.cancel()
+    const answer = await reply.text()
     if (!reply.ok) throw new Error(`the SMS gateway answered ${reply.status}`)
+    // The answer is never logged: gateways repeat the message in it.
+    if (!answer.includes(settings.SMS_SUCCESS_TEXT))
+      throw new Error('the SMS gateway answered without SMS_SUCCESS_TEXT')
   }
 }

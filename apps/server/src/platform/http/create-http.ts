@@ -11,7 +11,11 @@ import {
 } from 'fastify-type-provider-zod'
 import type { Platform } from '../context'
 import { Refusal } from '../refusal'
-import { answerFailure, LARGEST_BODY_BYTES } from './failures'
+import { LARGEST_BODY_BYTES, readJsonBodies } from './bodies'
+import { answerFailure, answerUnreadable } from './failures'
+import { stopOnceAnswered } from './stopping'
+import { trustProxyOption } from './trust-proxy'
+import { UpgradesOnlyToWebSocket } from './websocket-only'
 
 // These arrive every few seconds, so only their failures are worth a line.
 const QUIET_ROUTES = new Set(['/locations', '/health'])
@@ -33,7 +37,12 @@ export function createHttp({ log, clock, settings }: Platform) {
     bodyLimit: LARGEST_BODY_BYTES,
     // Long enough to upload two 5 MB files over a poor link.
     requestTimeout: 5 * MINUTE,
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: trustProxyOption(settings.TRUST_PROXY),
+    http: { IncomingMessage: UpgradesOnlyToWebSocket },
+    // A request that arrives as the server stops is still answered.
+    return503OnClosing: false,
+    clientErrorHandler: ({ code }, socket) =>
+      answerUnreadable(code, socket, clock()),
     frameworkErrors: (error, request, reply) =>
       answerFailure(error, request, stamp(reply)),
   })
@@ -44,14 +53,8 @@ export function createHttp({ log, clock, settings }: Platform) {
     throw new Refusal('not_found')
   })
 
-  // Many clients label an empty body as JSON.
-  const parseJson = app.getDefaultJsonParser('error', 'error')
-  app.addContentTypeParser(
-    'application/json',
-    { parseAs: 'buffer' },
-    (request, body, done) =>
-      body.length ? parseJson(request, body.toString(), done) : done(null),
-  )
+  readJsonBodies(app)
+  stopOnceAnswered(app)
 
   app.addHook('onSend', (_, reply, payload, done) => {
     if (!stamp(reply).hasHeader('cache-control'))

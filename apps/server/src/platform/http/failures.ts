@@ -1,7 +1,9 @@
+import { STATUS_CODES } from 'node:http'
+import type { Socket } from 'node:net'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { invalidInput, Refusal } from '../refusal'
+import { LARGEST_BODY_BYTES, notJson } from './bodies'
 
-export const LARGEST_BODY_BYTES = 256 * 1024
 const MOST_FIELDS_NAMED = 20
 
 /** The first cause found for each field, by its dotted path. */
@@ -31,11 +33,10 @@ function asRefusal(error: FastifyError | Refusal) {
     return new Refusal('too_large', {
       message: `a request can be ${LARGEST_BODY_BYTES / 1024} KB at most`,
     })
-  if (statusCode === 415)
-    return invalidInput({
-      body: 'send JSON, with Content-Type: application/json',
-    })
-  return statusCode < 500 ? invalidInput({ body: message }) : null
+  if (statusCode === 415) return notJson()
+  if (statusCode >= 500) return null
+  const isInUrl = statusCode === 414 || error.code === 'FST_ERR_BAD_URL'
+  return invalidInput({ [isInUrl ? 'url' : 'body']: message })
 }
 
 export function answerFailure(
@@ -55,4 +56,27 @@ export function answerFailure(
     code: 'server_error',
     message: `the server failed on request ${request.id}`,
   })
+}
+
+/** For bytes that never became a request. */
+export function answerUnreadable(code: string, socket: Socket, time: number) {
+  // A link that stalled gets no refusal, so that its client tries again.
+  if (socket.writable && /^HPE_(?!INVALID_EOF)/.test(code)) {
+    const { status, body } =
+      code === 'HPE_HEADER_OVERFLOW'
+        ? new Refusal('too_large', {
+            message: 'the URL and headers can be 16 KB at most',
+          })
+        : invalidInput({ request: 'send valid HTTP, with the URL escaped' })
+    const json = JSON.stringify(body)
+    const head = [
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+      'connection: close',
+      'content-type: application/json',
+      `content-length: ${Buffer.byteLength(json)}`,
+      `x-server-time: ${time}`,
+    ]
+    socket.write([...head, '', json].join('\r\n'))
+  }
+  socket.destroy()
 }

@@ -1,5 +1,8 @@
 import { MINUTE } from '@delivery-partner/rules'
-import rateLimit, { type RateLimitOptions } from '@fastify/rate-limit'
+import rateLimit, {
+  normalizeIP,
+  type RateLimitOptions,
+} from '@fastify/rate-limit'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { sameSecret } from '../cipher'
 import { Refusal } from '../refusal'
@@ -58,7 +61,7 @@ export async function createGuards(
   const limitOperations = limiter(OPERATIONS_ALLOWANCE, () => 'operations')
 
   return {
-    anyone: limiter(ADDRESS_ALLOWANCE, (request) => request.ip),
+    anyone: limiter(ADDRESS_ALLOWANCE, ({ ip }) => normalizeIP(ip)),
 
     async partner(request: FastifyRequest) {
       const session = gate.sessionOf(bearerOf(request))

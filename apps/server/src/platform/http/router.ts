@@ -9,6 +9,7 @@ import { z } from 'zod'
 import type { Context, Platform, Work } from '../context'
 import { writeOnce } from '../idempotency'
 import { invalidInput, Refusal } from '../refusal'
+import { refuseForms } from './bodies'
 import type { Guards } from './guards'
 
 export const LONGEST_IDEMPOTENCY_KEY = 255
@@ -62,6 +63,7 @@ function routesFor(
   ) {
     const [method = '', url = ''] = line.split(' ')
     app.route({
+      ...(body && { preValidation: refuseForms }),
       ...options,
       method,
       url,
