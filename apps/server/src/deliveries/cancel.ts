@@ -2,8 +2,8 @@ import { formatRupees, isFinished, limits } from '@delivery-partner/rules'
 import type { CancelRequest } from '@delivery-partner/rules/ops'
 import { eq } from 'drizzle-orm'
 import { releasePartner } from '../dispatch/answers'
-import { createOrderForOthers, readableCode } from '../dispatch/create-order'
-import { offerMoreAfterCommit } from '../dispatch/dispatcher'
+import { createWaitingOrder, readableCode } from '../dispatch/create-order'
+import { offerMoreAfterCommit, passOn } from '../dispatch/dispatcher'
 import { closeOffers } from '../dispatch/offers'
 import { offers } from '../dispatch/tables'
 import { moveMoney } from '../ledger/move-money'
@@ -18,7 +18,7 @@ import type { Work } from '../platform/context'
 import { invalidInput } from '../platform/refusal'
 
 /** The copy's code starts as the original's does, so the shop knows the bag. */
-async function dispatchCopy(work: Work, order: OrderRow) {
+async function copyForOthers(work: Work, order: OrderRow) {
   const suffix = `-R${readableCode(2)}`
   const others = order.partnerIds?.filter((id) => id !== order.partnerId)
   const copy = {
@@ -27,7 +27,11 @@ async function dispatchCopy(work: Work, order: OrderRow) {
     items: await listItems(work, order.id),
     partnerIds: others?.length ? others : null,
   }
-  return createOrderForOthers(work, copy, order.partnerId)
+  return createWaitingOrder(
+    work,
+    copy,
+    order.partnerId ?? order.skippedPartnerId,
+  )
 }
 
 export async function cancelOrder(
@@ -41,6 +45,7 @@ export async function cancelOrder(
       compensationPaise: 'no partner has accepted this order',
     })
 
+  const copyId = redispatch ? await copyForOthers(work, order) : null
   await changeOrder(
     work,
     order,
@@ -49,7 +54,7 @@ export async function cancelOrder(
       cancelledAt: work.now,
       cancelReason: reason,
       compensationPaise,
-      redispatchedAs: redispatch ? await dispatchCopy(work, order) : null,
+      redispatchedAs: copyId,
       wakeAt: null,
     },
     { status: 'cancelled', reason },
@@ -76,4 +81,6 @@ export async function cancelOrder(
       reason,
     }),
   )
+  // After the waiting orders, so that the copy does not jump their queue.
+  if (copyId) work.afterCommit((platform) => passOn(platform, copyId))
 }

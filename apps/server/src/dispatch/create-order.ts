@@ -10,7 +10,7 @@ import type { Work } from '../platform/context'
 import { newId } from '../platform/database/columns'
 import { rootCause } from '../platform/plain-error'
 import { Refusal } from '../platform/refusal'
-import { advance, passOn, SECOND_LOOK_MS } from './dispatcher'
+import { advance, SECOND_LOOK_MS } from './dispatcher'
 import { makeOffers } from './make-offers'
 import { storeAndOffer } from './store-and-offer'
 
@@ -113,14 +113,13 @@ export async function createOrder(
   }
 }
 
-/** For a write that already holds locks: the order goes out after the commit. */
-export async function createOrderForOthers(
+/** Asks nobody yet, so that a write which already holds locks can call it. */
+export async function createWaitingOrder(
   work: Work,
   given: NewOrder,
   skippedPartnerId: string | null,
 ) {
   const draft = draftOrder(work, given, skippedPartnerId)
   await store(work, draft, [])
-  work.afterCommit((platform) => passOn(platform, draft.id))
   return draft.id
 }

@@ -1,8 +1,9 @@
-import { and, isNotNull, lte } from 'drizzle-orm'
+import { isUnassigned } from '@delivery-partner/rules'
+import { and, eq, isNotNull, lte } from 'drizzle-orm'
 import { orders } from '../orders/tables'
 import type { Platform, Work } from '../platform/context'
 import { isAmong } from '../platform/database/columns'
-import { offerMoreAfterCommit, passOn } from './dispatcher'
+import { offerMoreAfterCommit, offerWaitingOrders, passOn } from './dispatcher'
 import { closeOffers } from './offers'
 import { offers } from './tables'
 
@@ -10,10 +11,10 @@ const ORDERS_AT_ONCE = 50
 
 async function wakeDueOrders(work: Work) {
   const due = await work.db
-    .select({ id: orders.id })
+    .select({ id: orders.id, status: orders.status, slotEnd: orders.slotEnd })
     .from(orders)
     .where(lte(orders.wakeAt, work.now))
-    .orderBy(orders.wakeAt, orders.slotEnd)
+    .orderBy(orders.slotEnd, orders.id)
     .limit(ORDERS_AT_ONCE)
     .for('no key update', { skipLocked: true })
   const ids = due.map(({ id }) => id)
@@ -22,7 +23,21 @@ async function wakeDueOrders(work: Work) {
     lte(offers.offerExpiresAt, work.now),
   )
   const expired = await closeOffers(work, overdue, 'expired')
-  for (const id of ids) work.afterCommit((platform) => passOn(platform, id))
+  const freed = expired.map(({ partnerId }) => partnerId)
+
+  for (const { id, status, slotEnd } of due) {
+    if (isUnassigned(status) && slotEnd <= work.now)
+      await work.db
+        .update(orders)
+        .set({ wakeAt: null })
+        .where(eq(orders.id, id))
+    else
+      work.afterCommit(async (platform) => {
+        // Waiting orders with earlier slots have first call on those just freed.
+        await offerWaitingOrders(platform, freed, slotEnd)
+        await passOn(platform, id)
+      })
+  }
   offerMoreAfterCommit(work, expired)
 }
 

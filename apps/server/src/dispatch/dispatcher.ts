@@ -1,8 +1,8 @@
 import { isUnassigned, SECOND } from '@delivery-partner/rules'
-import { and, eq, gt, not, sql } from 'drizzle-orm'
+import { and, desc, eq, gt, inArray, lt, not, sql } from 'drizzle-orm'
 import { changeOrder, lockOrder } from '../orders/orders'
-import { type OrderRow, orders } from '../orders/tables'
-import { earlier, shifted } from '../platform/clock'
+import { orderEvents, type OrderRow, orders } from '../orders/tables'
+import { earlier, type Instant, shifted } from '../platform/clock'
 import type { Context, Platform, Work } from '../platform/context'
 import { isAmong } from '../platform/database/columns'
 import {
@@ -13,6 +13,7 @@ import {
 } from './eligibility'
 import { makeOffers } from './make-offers'
 import { offerStatement } from './offer-statement'
+import { isOpen } from './offers'
 import { offers } from './tables'
 
 /**
@@ -30,7 +31,8 @@ async function askNext(work: Work, order: OrderRow) {
     const { made, lostTheNearest } = await makeOffers(
       work,
       offerStored,
-      order,
+      // The frame carries the version that making the offer gives the order.
+      { ...order, version: order.version + 1 },
       order.partnerIds,
     )
     if (!lostTheNearest) return made[0]
@@ -46,6 +48,21 @@ async function wakeAgainAt(
     await db.update(orders).set({ wakeAt }).where(eq(orders.id, order.id))
 }
 
+async function howLastOfferEnded({ db }: Work, orderId: string) {
+  const [last] = await db
+    .select({ status: orderEvents.status })
+    .from(orderEvents)
+    .where(
+      and(
+        eq(orderEvents.orderId, orderId),
+        inArray(orderEvents.status, ['rejected', 'expired']),
+      ),
+    )
+    .orderBy(desc(orderEvents.id))
+    .limit(1)
+  return last?.status === 'rejected' ? 'rejected' : 'expired'
+}
+
 /**
  * Takes a locked order that nobody holds as far as it can go now: on to
  * whoever is next, or else to rest. True if it made an offer.
@@ -59,13 +76,11 @@ export async function advance(
   if (order.status !== 'offered' && !isUnassigned(order.status)) return false
   if (order.offerAt && order.offerAt > now) return false
 
-  const asked = await db
-    .select()
+  const open = await db
+    .selectDistinct({ until: offers.offerExpiresAt })
     .from(offers)
-    .where(and(eq(offers.orderId, order.id), eq(offers.round, order.round)))
-  const deadlines = asked
-    .filter(({ status }) => status === 'open')
-    .map((offer) => offer.offerExpiresAt)
+    .where(and(eq(offers.orderId, order.id), isOpen))
+  const deadlines = open.map(({ until }) => until)
 
   const offer =
     !deadlines.length || besideOpenOffers
@@ -83,14 +98,8 @@ export async function advance(
   } else if (deadlines.length) {
     await wakeAgainAt(work, order, deadlines.reduce(earlier))
   } else if (order.status === 'offered') {
-    const latest = asked.filter(
-      ({ offeredAt }) => offeredAt === order.offeredAt,
-    )
-    const status = latest.every((last) => last.status === 'rejected')
-      ? 'rejected'
-      : 'expired'
     await changeOrder(work, order, {
-      status,
+      status: await howLastOfferEnded(work, order.id),
       wakeAt: shifted(now, SECOND_LOOK_MS),
     })
   } else {
@@ -114,6 +123,7 @@ function waitingOrdersFor(
   { db, now, settings }: Context,
   partnerIds: string[],
   passedOver: string[],
+  endingBefore?: Instant,
 ) {
   const suitsOneOfThem = sql`exists (
     select from partners join presence on presence.partner_id = partners.id
@@ -128,6 +138,7 @@ function waitingOrdersFor(
       and(
         isDueAt(now),
         gt(orders.slotEnd, now),
+        endingBefore ? lt(orders.slotEnd, endingBefore) : undefined,
         not(isAmong(orders.id, passedOver)),
         suitsOneOfThem,
       ),
@@ -140,6 +151,7 @@ function waitingOrdersFor(
 export async function offerWaitingOrders(
   platform: Platform,
   partnerIds: string[],
+  endingBefore?: Instant,
 ) {
   const passedOver: string[] = []
   while (partnerIds.length) {
@@ -147,6 +159,7 @@ export async function offerWaitingOrders(
       platform.context(),
       partnerIds,
       passedOver,
+      endingBefore,
     )
     if (!waiting.length) return
     for (const { id } of waiting) {

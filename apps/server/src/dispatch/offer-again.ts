@@ -23,9 +23,10 @@ export async function offerAgain(
     offerAt: null,
     status: before.status === 'offered' ? 'offered' : 'waiting',
   })
+  await advance(work, order, { besideOpenOffers: true })
+  // Last, since going offline also locks the partner first and the offer after.
   await work.db
     .update(offers)
     .set({ round })
     .where(and(eq(offers.orderId, order.id), isOpen))
-  await advance(work, order, { besideOpenOffers: true })
 }

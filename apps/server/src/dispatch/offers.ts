@@ -1,5 +1,13 @@
 import { type OfferEnding, offerSchema } from '@delivery-partner/rules'
-import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm'
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  type SQL,
+  sql,
+} from 'drizzle-orm'
 import { orderEvents, orders } from '../orders/tables'
 import type { Context, Work } from '../platform/context'
 import { isAmong } from '../platform/database/columns'
@@ -24,6 +32,24 @@ export const listOpenOffers = (context: Context, partnerIds: string[]) =>
 export async function retellOpenOffers(work: Work, orderId: string) {
   for (const offer of await openOffers(work, eq(offers.orderId, orderId)))
     work.tell(offer.partnerId, 'offer', offerSchema.parse(offer))
+}
+
+/**
+ * Never waits for an order, as the caller may have locked a partner already.
+ * Whoever holds that order is changing it anyway.
+ */
+async function raiseVersions({ db }: Work, orderIds: string[]) {
+  if (!orderIds.length) return []
+  const free = db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(isAmong(orders.id, orderIds))
+    .for('no key update', { skipLocked: true })
+  return db
+    .update(orders)
+    .set({ version: sql`${orders.version} + 1` })
+    .where(inArray(orders.id, free))
+    .returning({ orderId: orders.id, version: orders.version })
 }
 
 /**
@@ -55,12 +81,6 @@ export async function closeOffers(
       version: orders.version,
     })
 
-  for (const { partnerId, ...update } of closed)
-    work.tell(partnerId, 'order_update', {
-      ...update,
-      reason: update.reason ?? undefined,
-    })
-
   // Being taken or cancelled is the order's event, not this partner's.
   const events = closed.flatMap(({ orderId, partnerId, status, reason }) =>
     status === 'rejected' || status === 'expired'
@@ -71,5 +91,16 @@ export async function closeOffers(
     await db
       .insert(orderEvents)
       .values(events.slice(start, start + EVENTS_PER_INSERT))
+
+  const raised = await raiseVersions(
+    work,
+    events.map(({ orderId }) => orderId),
+  )
+  for (const { partnerId, ...update } of closed)
+    work.tell(partnerId, 'order_update', {
+      ...update,
+      ...raised.find(({ orderId }) => orderId === update.orderId),
+      reason: update.reason ?? undefined,
+    })
   return closed
 }

@@ -3,6 +3,7 @@ import {
   type HistoryQuery,
   isActive,
   istDayStart,
+  isUnassigned,
   type Order,
   type OrderSummary,
 } from '@delivery-partner/rules'
@@ -49,6 +50,9 @@ function summarise({ now }: Context, row: Row): OrderSummary {
   const endedAt = order.deliveredAt ?? order.cancelledAt
   const isLongOver =
     endedAt !== null && shifted(endedAt, PHONE_SHOWN_FOR_MS) <= now
+  // The holder may also have let an earlier offer of the same order go.
+  const wasWon =
+    order.partnerId === offer.partnerId && !isUnassigned(offer.status)
   return {
     ...order,
     status: statusOf(row),
@@ -56,7 +60,7 @@ function summarise({ now }: Context, row: Row): OrderSummary {
     offeredAt: offer.offeredAt,
     offerExpiresAt: offer.offerExpiresAt,
     ...(isLongOver && { customerPhone: null }),
-    ...(order.partnerId !== offer.partnerId && {
+    ...(!wasWon && {
       ...undelivered,
       customerName: null,
       customerPhone: null,
