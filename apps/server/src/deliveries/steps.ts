@@ -30,7 +30,7 @@ export async function takeShopStep(
 }
 
 /** Judged by where the partner was at the tap, however late it arrives. */
-function overrideFor(
+function usesOverride(
   order: OrderRow,
   { lat, lng, overrideReason }: StepRequest,
 ) {
@@ -38,7 +38,7 @@ function overrideFor(
   const { distanceM, needsOverride } = pickupReach(position, pickupPoint(order))
   if (needsOverride && !overrideReason)
     throw new Refusal('too_far_from_pickup', { distanceM })
-  return overrideReason
+  return needsOverride
 }
 
 export async function takePartnerStep(
@@ -46,17 +46,14 @@ export async function takePartnerStep(
   order: OrderRow,
   step: StepRequest,
 ) {
-  const { status, lat, lng, at = work.now } = step
+  const { status, lat, lng, overrideReason, at = work.now } = step
   requireStep(order, status)
-  const reason = status === 'picked_up' ? overrideFor(order, step) : undefined
+  const overrides = status === 'picked_up' && usesOverride(order, step)
   await changeOrder(
     work,
     order,
-    {
-      status,
-      ...(reason && { overrideReason: reason, overriddenAt: work.now }),
-    },
-    { status, reason, lat, lng, at: earlier(at, work.now) },
+    { status, ...(overrides && { overrideReason, overriddenAt: work.now }) },
+    { status, reason: overrideReason, lat, lng, at: earlier(at, work.now) },
   )
   if (status === 'out_for_delivery') await queueHandoverSms(work, order.id)
 }
