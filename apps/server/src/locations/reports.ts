@@ -24,7 +24,7 @@ async function readNews(context: Context, partnerIds: string[]) {
   const notices = await listToAnnounce(context, partnerIds)
   return ({ partnerId }: Report): PingsReply => ({
     offer: offers.get(partnerId) ?? null,
-    notifications: notices.filter((notice) => notice.partnerId === partnerId),
+    notifications: notices.get(partnerId) ?? [],
   })
 }
 

@@ -1,4 +1,9 @@
-import { HOUR, type PageQuery, UNREAD_COUNT_CAP } from '@delivery-partner/rules'
+import {
+  HOUR,
+  limits,
+  type PageQuery,
+  UNREAD_COUNT_CAP,
+} from '@delivery-partner/rules'
 import { and, eq, gt, isNull, type SQL, sql } from 'drizzle-orm'
 import { shifted } from '../platform/clock'
 import type { Context } from '../platform/context'
@@ -46,8 +51,12 @@ export async function markAllRead(context: Context, partnerId: string) {
   await markWhere(context, partnerId, isUnread)
 }
 
-export const listToAnnounce = ({ db, now }: Context, partnerIds: string[]) =>
-  db
+/** By partner, oldest first, and no more than one ping can confirm. */
+export async function listToAnnounce(
+  { db, now }: Context,
+  partnerIds: string[],
+) {
+  const rows = await db
     .select()
     .from(notifications)
     .where(
@@ -58,6 +67,14 @@ export const listToAnnounce = ({ db, now }: Context, partnerIds: string[]) =>
       ),
     )
     .orderBy(notifications.id)
+  const byPartner = new Map<string, typeof rows>()
+  for (const row of rows) {
+    const listed = byPartner.get(row.partnerId) ?? []
+    if (listed.length < limits.pageSize) listed.push(row)
+    byPartner.set(row.partnerId, listed)
+  }
+  return byPartner
+}
 
 export async function markAnnounced(
   { db }: Context,
