@@ -2,6 +2,8 @@ import { streamCloseCodes } from '@delivery-partner/rules'
 import { WebSocket } from 'ws'
 
 const MOST_UNSENT_BYTES = 256 * 1024
+// A phone sends one frame to sign in, and after that only answers pings.
+const MOST_FRAMES_PER_TICK = 50
 
 export interface Session {
   id: string
@@ -14,6 +16,11 @@ export class PhoneSocket extends WebSocket {
   isSubscribed = false
   owesPong = false
   ageTicks = 0
+  framesThisTick = 0
+
+  countFrame() {
+    if (++this.framesThisTick > MOST_FRAMES_PER_TICK) this.terminate()
+  }
 
   /** A phone that stops reading is dropped; it refetches when it is back. */
   deliver(frame: string) {

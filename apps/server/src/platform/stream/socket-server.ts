@@ -59,6 +59,9 @@ export function serveStream(
 
   function onMessage(this: WebSocket, frame: RawData) {
     const socket = this as PhoneSocket
+    socket.countFrame()
+    // `ws` goes on reading until the other end agrees to close.
+    if (socket.readyState !== socket.OPEN) return
     const token = socket.session ? null : tokenIn(frame)
     if (token === null) return socket.close(streamCloseCodes.badFrame)
     socket.session = gate.sessionOf(token)
@@ -66,8 +69,14 @@ export function serveStream(
     else socket.refuseToken()
   }
 
+  function onPing(this: WebSocket) {
+    const socket = this as PhoneSocket
+    socket.countFrame()
+  }
+
   function onPong(this: WebSocket) {
     const socket = this as PhoneSocket
+    socket.countFrame()
     if (socket.owesPong && socket.session) void attend(socket, socket.session)
     socket.owesPong = false
   }
@@ -84,6 +93,7 @@ export function serveStream(
     stream.handleUpgrade(request, connection, head, (socket) =>
       socket
         .on('message', onMessage)
+        .on('ping', onPing)
         .on('pong', onPong)
         .on('close', onClose)
         .on('error', onError),
@@ -94,6 +104,7 @@ export function serveStream(
     const heartbeat = hub.frameText('heartbeat', null)
     for (const socket of stream.clients) {
       const age = ++socket.ageTicks
+      socket.framesThisTick = 0
       if (!socket.session && age === SIGN_IN_TICKS)
         socket.close(streamCloseCodes.signInTooSlow)
       if (!socket.isSubscribed) continue
