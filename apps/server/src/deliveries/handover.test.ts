@@ -1,4 +1,3 @@
-import { MINUTE } from '@delivery-partner/rules'
 import { afterAll, describe, expect, test } from 'vitest'
 import {
   keyed,
@@ -146,7 +145,6 @@ describe('the customer’s code', () => {
       .toBe(true)
     await meanwhile?.()
     gateway.isDown = false
-    await server.pass(MINUTE)
     await nothingLeftToSend()
     return server.logLines.splice(0)
   }

@@ -236,6 +236,7 @@ test('deadlines outlive a restart', async () => {
   await server.restart()
   expect(await first.ok('GET /offer')).toEqual(open)
 
+  server.skip(20 * SECOND)
   for (const partner of [next, named]) await partner.setOnline(true)
   await server.stop()
   server.skip(Date.parse(order.offerExpiresAt) - server.now())
