@@ -4,11 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs'
 import { type ReactNode, use, useState } from 'react'
 import { type LayoutRectangle, View } from 'react-native'
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  withSpring,
-} from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { Fade, type Glyph, Icon, Text, Touchable } from '@/components/ui'
 import { shadows, springs, useColors } from '@/theme'
 

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Dimensions, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown'
@@ -10,6 +10,7 @@ import { Field, fieldBox, type FieldProps } from './field'
 import { Icon } from './icon'
 import { Inert } from './inert'
 import type { Option, SingleChoice } from './option'
+import { useLayers } from './sheet/stack'
 import { Text } from './text'
 import { Touchable } from './touchable'
 
@@ -64,6 +65,10 @@ export function SelectField<Value extends string>({
   const dropdown = useRef<IDropdownRef>(null)
   const [active, setActive] = useState(false)
   const [side, setSide] = useState<'top' | 'bottom'>('bottom')
+
+  // The list is a window of its own, and would cover a sheet that opens later.
+  const sheets = useLayers((layers) => layers.length)
+  useEffect(() => dropdown.current?.close(), [sheets])
 
   const chosen = options.find((option) => option.value === value)
   const shown = chosen?.label ?? placeholder ?? t('common.choose')
