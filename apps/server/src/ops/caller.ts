@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { type RefusalBody, SECOND } from '@delivery-partner/rules'
 import { PlainError, rootCause } from '../platform/plain-error'
+import { exchange } from './exchange'
 
 const REPLY_SECONDS = 60
 
@@ -12,6 +13,11 @@ export interface Connection {
 }
 
 type Line = `${'GET' | 'POST' | 'PATCH'} /${string}`
+
+interface Body {
+  type: string
+  content: string | Uint8Array
+}
 
 /** The server understood this one request, and said no. */
 export class Refused extends PlainError {}
@@ -54,41 +60,36 @@ export function createCaller({ url, token, retryKey }: Connection) {
     return new Refused(body.message + (body.status ? ` (${body.status})` : ''))
   }
 
-  async function exchange(path: string, request: RequestInit) {
-    const reply = await fetch(url + path, {
-      ...request,
-      // Following a redirect would turn a write into a read that succeeds.
-      redirect: 'manual',
-      signal: AbortSignal.timeout(REPLY_SECONDS * SECOND),
-    })
-    return { reply, bytes: Buffer.from(await reply.arrayBuffer()) }
-  }
-
-  async function raw(line: Line, body?: unknown) {
+  async function raw(line: Line, body?: Body) {
     const [method, path = ''] = line.split(' ')
     const writeKey = method === 'GET' ? '' : retryKey || randomUUID()
     const doubt =
       writeKey &&
       ` It may have been done. To repeat it safely, add --retry ${writeKey}`
-    const isForm = body instanceof FormData
-    const { reply, bytes } = await exchange(path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(writeKey && { 'idempotency-key': writeKey + path }),
-        ...(writeKey && !isForm && { 'content-type': 'application/json' }),
-      },
-      body: isForm ? body : JSON.stringify(body),
-    }).catch((error: unknown) => {
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(writeKey && { 'idempotency-key': writeKey + path }),
+      ...(body && { 'content-type': body.type }),
+    }
+    const signal = AbortSignal.timeout(REPLY_SECONDS * SECOND)
+    const reply = await exchange(
+      new URL(url + path),
+      { method, headers, signal },
+      body?.content,
+    ).catch((error: unknown) => {
       throw noReply(error, doubt)
     })
-    if (!reply.ok) throw refusal(reply.status, bytes, doubt)
-    return { bytes, contentType: reply.headers.get('content-type') }
+    if (reply.status >= 300) throw refusal(reply.status, reply.bytes, doubt)
+    return reply
   }
 
-  async function json<Reply>(line: Line, body?: unknown) {
-    const reply = parseJson<Reply>((await raw(line, body)).bytes)
-    if (!reply) throw notOurs(200)
+  async function json<Reply>(line: Line, value?: object) {
+    const { status, bytes } = await raw(
+      line,
+      value && { type: 'application/json', content: JSON.stringify(value) },
+    )
+    const reply = parseJson<Reply>(bytes)
+    if (!reply) throw notOurs(status)
     return reply
   }
 

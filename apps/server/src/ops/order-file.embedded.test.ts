@@ -8,7 +8,7 @@ const example = readFileSync('docs/example-order.json', 'utf8')
 const fromWindows = `\ufeff${example.replaceAll('\n', '\r\n')}`
 
 function read(content) {
-  const file = join(scratchFolder(), 'order.json')
+  const file = join(scratchFolder(), 'new order (1).json')
   writeFileSync(file, content)
   return readOrderFile(file)
 }
