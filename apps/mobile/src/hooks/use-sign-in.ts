@@ -1,7 +1,6 @@
-import { MINUTE, SECOND } from '@delivery-partner/rules'
+import { MINUTE, type RefusalBody, SECOND } from '@delivery-partner/rules'
 import { useEffect, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { failureText } from '@/i18n'
+import { failureText, i18n } from '@/i18n'
 import { account } from '@/runtime/this-phone'
 import { Refused } from '@/utils/failure'
 
@@ -24,53 +23,72 @@ function useResendWait() {
     setReadyAt(Date.now() + RESEND_AFTER_SECONDS * SECOND)
     setSecondsLeft(RESEND_AFTER_SECONDS)
   }
-  return { secondsLeft, start }
+  return { secondsLeft, start, end: () => setSecondsLeft(0) }
+}
+
+const refusalIn = (failure: unknown): Partial<RefusalBody> =>
+  failure instanceof Refused ? failure.body : {}
+
+function explain(failure: unknown) {
+  const { retryAfterSeconds, attemptsLeft } = refusalIn(failure)
+  if (retryAfterSeconds)
+    return i18n.t('signIn.waitMinutes', {
+      count: Math.ceil((retryAfterSeconds * SECOND) / MINUTE),
+    })
+  if (attemptsLeft === undefined) return failureText(failure)
+  return attemptsLeft
+    ? i18n.t('signIn.wrongCode', { count: attemptsLeft })
+    : i18n.t('refusals.code_expired')
 }
 
 export function useSignIn() {
-  const { t } = useTranslation()
   const resendWait = useResendWait()
   const [sentTo, setSentTo] = useState<string | null>(null)
+  const [code, setCode] = useState('')
   const [busyWith, setBusyWith] = useState<'sending' | 'verifying' | null>(null)
-  const [error, setError] = useState<string>()
-
-  function explain(failure: unknown) {
-    const { retryAfterSeconds } = failure instanceof Refused ? failure.body : {}
-    return retryAfterSeconds
-      ? t('signIn.waitMinutes', {
-          count: Math.ceil((retryAfterSeconds * SECOND) / MINUTE),
-        })
-      : failureText(failure)
-  }
+  const [failure, setFailure] = useState<unknown>(null)
 
   async function attempt(job: typeof busyWith, request: () => Promise<void>) {
     if (busyWith) return
     setBusyWith(job)
-    setError(undefined)
-    await request().catch((failure: unknown) => setError(explain(failure)))
+    setFailure(null)
+    await request().catch((error: unknown) => {
+      setFailure(error)
+      const { attemptsLeft, code: refusal } = refusalIn(error)
+      const isSpent = attemptsLeft === 0 || refusal === 'code_expired'
+      // Only digits known to be wrong are cleared; after no answer they are the retry.
+      if (attemptsLeft || isSpent) setCode('')
+      if (isSpent) resendWait.end()
+    })
     setBusyWith(null)
   }
 
   return {
     sentTo,
+    code,
     busyWith,
-    error,
+    error: failure ? explain(failure) : undefined,
     resendInSeconds: resendWait.secondsLeft,
-    clearError: () => setError(undefined),
+
+    setCode(digits: string) {
+      setCode(digits)
+      setFailure(null)
+    },
 
     sendCode: (phone: string) =>
       attempt('sending', async () => {
         await account.sendCode(phone)
         setSentTo(phone)
+        setCode('')
         resendWait.start()
       }),
 
-    verify: (phone: string, code: string) =>
-      attempt('verifying', () => account.signIn(phone, code)),
+    verify: (phone: string, digits: string) =>
+      attempt('verifying', () => account.signIn(phone, digits)),
 
     changeNumber() {
       setSentTo(null)
-      setError(undefined)
+      setFailure(null)
     },
   }
 }

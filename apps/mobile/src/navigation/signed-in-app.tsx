@@ -9,7 +9,8 @@ import { CancellationSheet } from '@/components/delivery/cancellation-sheet'
 import { IncomingOffer } from '@/components/offer/incoming-offer'
 import { SessionContext } from '@/hooks/use-session'
 import { UiProvider } from '@/providers/ui-provider'
-import { useDestination } from '@/stores/destination.store'
+import { goTo, useDestination } from '@/stores/destination.store'
+import { resumeDraft } from '@/stores/document-draft.store'
 import type { Session } from '@/sync/session'
 import { useNavigationTheme } from '@/theme'
 import { Screens } from './screens'
@@ -41,6 +42,12 @@ export function SignedInApp({
     follow()
     return useDestination.subscribe(follow)
   }, [isReady, navigation])
+
+  useEffect(() => {
+    void resumeDraft(session.partnerId).then(
+      (type) => type && goTo('DocumentUpload', { type }),
+    )
+  }, [session.partnerId])
 
   return (
     <SessionContext value={session}>

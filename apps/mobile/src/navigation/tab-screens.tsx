@@ -2,12 +2,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
 import Bike from 'lucide-react-native/icons/bike'
 import House from 'lucide-react-native/icons/house'
+import Package from 'lucide-react-native/icons/package'
+import UserRound from 'lucide-react-native/icons/user-round'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useTranslation } from 'react-i18next'
 import { RoundAction } from '@/components/ui'
 import { useActiveOrder } from '@/hooks/use-order'
+import { ProfileScreen } from '@/screens/account/profile-screen'
 import { EarningsScreen } from '@/screens/earnings/earnings-screen'
 import { HomeScreen } from '@/screens/home/home-screen'
+import { HistoryScreen } from '@/screens/orders/history-screen'
 import type { Tabs } from '@/types/routes.type'
 import { TabBar, tabIcon } from './tab-bar'
 
@@ -40,9 +44,19 @@ export function TabScreens() {
         options={{ title: t('home.title'), tabBarIcon: tabIcon(House) }}
       />
       <Tab.Screen
+        name="Orders"
+        getComponent={() => HistoryScreen}
+        options={{ title: t('history.title'), tabBarIcon: tabIcon(Package) }}
+      />
+      <Tab.Screen
         name="Earnings"
         getComponent={() => EarningsScreen}
         options={{ title: t('earnings.title'), tabBarIcon: tabIcon(Wallet) }}
+      />
+      <Tab.Screen
+        name="Profile"
+        getComponent={() => ProfileScreen}
+        options={{ title: t('profile.title'), tabBarIcon: tabIcon(UserRound) }}
       />
     </Tab.Navigator>
   )

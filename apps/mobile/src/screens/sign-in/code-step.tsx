@@ -1,15 +1,16 @@
 import { limits } from '@delivery-partner/rules'
-import { useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button, CodeBoxes, Heading, Screen, Text } from '@/components/ui'
+import { onBackKey } from '@/components/ui/sheet/on-back-key'
 import type { SignInFlow } from '@/hooks/use-sign-in'
 import { phoneText } from '@/utils/wording'
 
 export function CodeStep({ phone, flow }: { phone: string; flow: SignInFlow }) {
   const { t } = useTranslation()
-  const [code, setCode] = useState('')
-  const { resendInSeconds: seconds } = flow
+  const { code, resendInSeconds: seconds, changeNumber } = flow
+  useEffect(() => onBackKey(changeNumber), [changeNumber])
 
   const verifyButton = (
     <Button
@@ -24,7 +25,7 @@ export function CodeStep({ phone, flow }: { phone: string; flow: SignInFlow }) {
     <Screen
       title={t('signIn.appName')}
       className="gap-4 px-6 pt-6"
-      onBack={flow.changeNumber}
+      onBack={changeNumber}
       footer={verifyButton}
     >
       <View className="gap-1">
@@ -39,10 +40,7 @@ export function CodeStep({ phone, flow }: { phone: string; flow: SignInFlow }) {
         length={limits.signInCodeDigits}
         value={code}
         error={flow.error}
-        onChange={(digits) => {
-          setCode(digits)
-          flow.clearError()
-        }}
+        onChange={flow.setCode}
         onComplete={(digits) => flow.verify(phone, digits)}
       />
       <View className="-mx-4 flex-row flex-wrap justify-between">
@@ -54,16 +52,13 @@ export function CodeStep({ phone, flow }: { phone: string; flow: SignInFlow }) {
           }
           disabled={seconds > 0}
           busy={flow.busyWith === 'sending'}
-          onPress={() => {
-            setCode('')
-            void flow.sendCode(phone)
-          }}
+          onPress={() => flow.sendCode(phone)}
         />
         <Button
           variant="quiet"
           size="small"
           label={t('signIn.changeNumber')}
-          onPress={flow.changeNumber}
+          onPress={changeNumber}
         />
       </View>
     </Screen>

@@ -4,6 +4,7 @@ import Bike from 'lucide-react-native/icons/bike'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { LanguageChoice } from '@/components/settings/language-choice'
 import {
   Button,
   FieldError,
@@ -39,8 +40,11 @@ export function SignInScreen() {
         />
       }
     >
-      <View className="size-16 items-center justify-center rounded-2xl bg-accent">
-        <Icon icon={Bike} size={36} tone="onAccent" />
+      <View className="flex-row flex-wrap items-center justify-between gap-4">
+        <View className="size-16 items-center justify-center rounded-2xl bg-accent">
+          <Icon icon={Bike} size={36} tone="onAccent" />
+        </View>
+        <LanguageChoice />
       </View>
       <View className="gap-1">
         <Heading variant="title">{t('signIn.title')}</Heading>

@@ -1,0 +1,4 @@
+export { DateField } from './date-field'
+export { FormScreen } from './form-screen'
+export { keypads } from './keypads'
+export { Picked } from './picked'

@@ -1,0 +1,4 @@
+import { useFetched } from './use-fetched'
+
+export const useDocuments = () =>
+  useFetched(['documents'], async (api) => (await api.documents()).items)
