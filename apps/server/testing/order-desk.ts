@@ -4,6 +4,7 @@ import { levels } from 'pino'
 import { afterEach, expect } from 'vitest'
 import { orders } from '../src/orders/tables'
 import { partners } from '../src/partners/tables'
+import { atOnce } from './back-office'
 import { useServer } from './use-server'
 
 /**
@@ -86,6 +87,3 @@ export const wrongCodeFor = ({ deliveryOtp }) =>
 /** "ok", or the code of the refusal. */
 export const outcomeOf = ({ status, body }) =>
   status === 200 ? 'ok' : body.code
-
-export const atOnce = (count, act) =>
-  Promise.all(Array.from({ length: count }, (_, index) => act(index)))

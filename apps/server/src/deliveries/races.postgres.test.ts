@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
+import { atOnce } from '../../testing/back-office'
 import {
-  atOnce,
   keyed,
   outcomeOf,
   useOrderDesk,

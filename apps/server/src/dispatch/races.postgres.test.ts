@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { beforeEach, expect, test } from 'vitest'
+import { atOnce, newKey } from '../../testing/back-office'
 import {
-  atOnce,
   keyed,
   offeredTo,
   outcomeOf,
@@ -88,7 +88,7 @@ test(
       ops.ok(
         'POST /ops/orders',
         sampleOrder({}, server.now()),
-        index % 2 ? keyed(crypto.randomUUID()) : {},
+        index % 2 ? newKey() : {},
       ),
     )
 

@@ -1,7 +1,8 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@delivery-partner/rules'
 import { eq } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
-import { keyed, useOrderDesk } from '../../testing/order-desk'
+import { newKey } from '../../testing/back-office'
+import { useOrderDesk } from '../../testing/order-desk'
 import { kmNorthOfShop } from '../../testing/samples'
 import { pings as storedPings } from './tables'
 
@@ -21,7 +22,7 @@ const countKept = ({ id }) =>
 
 describe.each([
   ['without a key', () => ({})],
-  ['with a key', () => keyed(crypto.randomUUID())],
+  ['with a key', newKey],
 ])('pings %s', (_, headers) => {
   const send = (partner, ...pings) =>
     partner.ok('POST /locations', { pings }, headers())

@@ -1,11 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@delivery-partner/rules'
 import { describe, expect, test } from 'vitest'
-import {
-  atOnce,
-  reject,
-  useOrderDesk,
-  wrongCodeFor,
-} from '../../testing/order-desk'
+import { atOnce } from '../../testing/back-office'
+import { reject, useOrderDesk, wrongCodeFor } from '../../testing/order-desk'
 
 const server = await useOrderDesk()
 const { ops, timeIn } = server

@@ -2,12 +2,8 @@ import { limits, SECOND, streamCloseCodes } from '@delivery-partner/rules'
 import { sql } from 'drizzle-orm'
 import { afterAll, expect, test } from 'vitest'
 import { callerAt, openStream } from '../../../testing/callers'
-import {
-  atOnce,
-  outcomeOf,
-  sentSoFar,
-  useOrderDesk,
-} from '../../../testing/order-desk'
+import { atOnce } from '../../../testing/back-office'
+import { outcomeOf, sentSoFar, useOrderDesk } from '../../../testing/order-desk'
 import { startTestServer } from '../../../testing/test-server'
 
 const here = await useOrderDesk()
