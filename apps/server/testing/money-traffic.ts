@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import fc from 'fast-check'
 import { expect } from 'vitest'
-import { balanceIn, booksAfter, emptyBooks } from './money-model'
 import { everyItem } from './every-item'
+import { balanceIn, booksAfter, emptyBooks } from './money-model'
 import { sampleOrder, shop } from './samples'
 
 export const seed = Number(process.env.MONEY_SEED ?? 1)
@@ -63,6 +63,14 @@ export function moneyTraffic({ partner, ops, send, lane, skipToDoor }) {
     const { status, body } = await keyed(caller, line, sent)()
     expect(status, `MONEY_SEED=${seed}: ${line} gave ${body.code}`).toBe(200)
     return body
+  }
+
+  /** A long run outlasts an access token. */
+  async function renewSession() {
+    const { accessToken, refreshToken } = await ok({}, 'POST /auth/refresh', {
+      refreshToken: partner.refreshToken,
+    })
+    Object.assign(partner, { token: accessToken, refreshToken })
   }
 
   async function stepToDoor(id) {
@@ -127,6 +135,7 @@ export function moneyTraffic({ partner, ops, send, lane, skipToDoor }) {
 
     async playRound() {
       const where = `MONEY_SEED=${seed}, partner ${lane}, round ${++roundsPlayed}`
+      if (roundsPlayed % 100 === 1) await renewSession()
       const [moves] = fc.sample(round, { seed: fc.hash(where), numRuns: 1 })
       const payoutId = books.payouts.at(-1)?.id ?? randomUUID()
       const requests = await Promise.all(
