@@ -21,6 +21,10 @@ export function authorise(
   let renewal: Promise<void> | null = null
   let isRevoked = false
 
+  function requireSession() {
+    if (isRevoked) throw new NoConnection()
+  }
+
   async function refresh() {
     try {
       tokens = await signInApi(open).refresh(tokens.refreshToken)
@@ -38,16 +42,25 @@ export function authorise(
     await renewal
   }
 
+  /** After sign-out nothing leaves, and an answer still on its way is not taken. */
+  const send: Call = async (line, options) => {
+    requireSession()
+    try {
+      return await open(line, { ...options, token: tokens.accessToken })
+    } finally {
+      requireSession()
+    }
+  }
+
   const call: Call = async (line, options) => {
-    if (isRevoked) throw new NoConnection()
     const token = tokens.accessToken
     try {
-      return await open(line, { ...options, token })
+      return await send(line, options)
     } catch (error) {
-      if (!isUnauthorised(error) || isRevoked) throw error
+      if (!isUnauthorised(error)) throw error
     }
     await renew(token)
-    return open(line, { ...options, token: tokens.accessToken })
+    return send(line, options)
   }
 
   return {

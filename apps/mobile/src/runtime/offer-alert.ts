@@ -43,6 +43,7 @@ const messageKeys = {
   cancelled: 'refusals.order_cancelled',
   gone: 'offer.gone',
   unsure: 'offer.unsure',
+  finding_out: null,
   accepted: null,
   rejected: null,
   went_offline: null,

@@ -5,6 +5,7 @@ import { onFixes } from '@/device/position'
 import { i18n } from '@/i18n'
 import { languageReady } from '@/stores/language.store'
 import { readPermissions } from '@/stores/permissions.store'
+import { privacyReady } from '@/stores/privacy.store'
 import { account } from './this-phone'
 import { orDemoFix } from './whereabouts'
 
@@ -12,15 +13,18 @@ import { orDemoFix } from './whereabouts'
 
 startCrashReports()
 
+// Nothing is shown before the partner's language and hidden balance are known.
+const restore = () =>
+  Promise.all([languageReady, privacyReady]).then(account.restore)
+
 onFixes(async (fixes) => {
-  await languageReady
-  const session = await account.restore()
+  const session = await restore()
   await session?.onFixes(await orDemoFix(fixes))
 })
 
 onForegroundChange((isInFront) => {
   if (isInFront) void readPermissions()
-  void account.restore().then((session) => session?.onForegroundChange())
+  void restore().then((session) => session?.onForegroundChange())
 })
 
 account.state.subscribe(({ session }) =>
@@ -36,4 +40,4 @@ i18n.on('languageChanged', nameChannels)
 
 void nameChannels()
 void readPermissions()
-void languageReady.then(account.restore)
+void restore()

@@ -1,9 +1,10 @@
 import type { Notification } from '@delivery-partner/rules'
 import { isInFront } from '@/device/foreground'
 import { haptics } from '@/device/haptics'
-import { showNotification } from '@/device/notifications'
+import { dismissNotification, showNotification } from '@/device/notifications'
 import { failureText, i18n, noticeText } from '@/i18n'
-import { goTo } from '@/stores/destination.store'
+import { goTo, useDestination } from '@/stores/destination.store'
+import { HIDDEN_AMOUNT, isBalanceHidden } from '@/stores/privacy.store'
 import { showToast } from '@/stores/toast.store'
 import type { News } from '@/sync/phone'
 import { type PushTarget, pushTarget } from '@/sync/push-channel'
@@ -19,10 +20,23 @@ function destinationOf({ kind, refId, messageKey }: PushTarget): Destination {
     : ['Tabs', { screen: 'Earnings' }]
 }
 
-const HAVE_THEIR_OWN_SHEET = ['order_cancelled', 'order_compensated']
+// In front, the cancellation sheet and the balance say these themselves.
+const SHOWN_ELSEWHERE = [
+  'order_cancelled',
+  'order_compensated',
+  'balance_adjusted',
+]
+
+function discreetText(notification: Notification) {
+  const { title, body } = noticeText(notification)
+  const { amount } = notification.params
+  const hide = (text: string) =>
+    amount && isBalanceHidden() ? text.replaceAll(amount, HIDDEN_AMOUNT) : text
+  return { title: hide(title), body: hide(body) }
+}
 
 function announce(notification: Notification) {
-  const text = noticeText(notification)
+  const text = discreetText(notification)
   if (!isInFront())
     return showNotification({
       id: notification.id,
@@ -31,8 +45,7 @@ function announce(notification: Notification) {
       data: pushTarget.parse(notification),
     })
   haptics.tap()
-  if (!HAVE_THEIR_OWN_SHEET.includes(notification.messageKey))
-    showToast(text.title)
+  if (!SHOWN_ELSEWHERE.includes(notification.messageKey)) showToast(text.title)
 }
 
 /** Turns the session's news into notifications, toasts and screens. */
@@ -57,5 +70,8 @@ export function tell(news: News) {
       return showToast(i18n.t('common.notStored'), 'danger')
     case 'session_refused':
       return showToast(i18n.t('signIn.sessionEnded'), 'warning')
+    case 'signed_out':
+      useDestination.setState({ next: null })
+      return Promise.all(news.notificationIds.map(dismissNotification))
   }
 }

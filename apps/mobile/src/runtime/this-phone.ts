@@ -22,6 +22,7 @@ export const account = createAccount({
   storage,
   vault: tokenVault,
   now: () => Date.now(),
+  uptime: () => performance.now(),
   setTimer(action, ms) {
     const timer = setTimeout(action, ms)
     return () => clearTimeout(timer)

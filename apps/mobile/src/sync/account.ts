@@ -1,4 +1,4 @@
-import { type Tokens, tokensSchema } from '@delivery-partner/rules'
+import { tokensSchema } from '@delivery-partner/rules'
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { authorise } from '../api/authorise'
@@ -10,7 +10,11 @@ import { pack, unpack } from './saved'
 import { createServerClock } from './server-clock'
 import { openSession, type Session } from './session'
 
-const credentialsShape = tokensSchema.extend({ partnerId: z.string() })
+const credentialsShape = tokensSchema.extend({
+  partnerId: z.string(),
+  signedInAt: z.number().default(0),
+})
+type Credentials = z.infer<typeof credentialsShape>
 
 interface AccountState {
   /** `locked` is a secure store that cannot be read now, which is not signed out. */
@@ -22,7 +26,7 @@ interface AccountState {
 
 /** Who is signed in on this phone, and their session. */
 export function createAccount(phone: Phone) {
-  const clock = createServerClock(phone.now)
+  const clock = createServerClock(phone)
   const call = createClient({ ...phone, startRoundTrip: clock.startRoundTrip })
   const openApi = signInApi(call)
   const state = createStore<AccountState>(() => ({
@@ -32,27 +36,22 @@ export function createAccount(phone: Phone) {
   }))
   const inTurn = oneAtATime()
 
-  async function keep(
-    partnerId: string,
-    { accessToken, refreshToken }: Tokens,
-  ) {
-    const isKept = await succeeds(() =>
-      phone.vault.write(pack({ partnerId, accessToken, refreshToken })),
-    )
+  async function keep(credentials: Credentials) {
+    const isKept = await succeeds(() => phone.vault.write(pack(credentials)))
     if (!isKept) await phone.tell({ type: 'storage_failed' })
   }
 
-  function open({ partnerId, ...tokens }: z.infer<typeof credentialsShape>) {
+  function open({ partnerId, signedInAt, ...tokens }: Credentials) {
     const auth = authorise(call, {
       tokens,
-      onRenewed: (renewed) => keep(partnerId, renewed),
+      onRenewed: (renewed) => keep({ partnerId, signedInAt, ...renewed }),
       async onRefused() {
         if (isLeaving) return
         await end({ forgetAll: false })
         await phone.tell({ type: 'session_refused' })
       },
     })
-    return openSession(phone, clock, auth, partnerId)
+    return openSession(phone, clock, auth, { partnerId, signedInAt })
   }
 
   const end = (options: { forgetAll: boolean }) =>
@@ -92,12 +91,10 @@ export function createAccount(phone: Phone) {
       }),
 
     async signIn(phoneNumber: string, code: string) {
-      const { isNew, ...credentials } = await openApi.verifyCode(
-        phoneNumber,
-        code,
-      )
+      const { isNew, ...given } = await openApi.verifyCode(phoneNumber, code)
+      const credentials = { ...given, signedInAt: clock.lastHeard() }
       await inTurn(async () => {
-        await keep(credentials.partnerId, credentials)
+        await keep(credentials)
         state.setState({
           stage: 'ready',
           session: await open(credentials),

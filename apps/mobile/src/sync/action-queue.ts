@@ -35,24 +35,30 @@ export function createActionQueue(
     )
 
   async function send({ id, orderId, state, refusal, ...request }: QueuedStep) {
-    await order.receive(await api.takeStep(orderId, request, id))
+    const reply = await api.takeStep(orderId, request, id)
+    // A repeat gets the first reply again, which may be from before the order ended.
+    await (order.active()?.id === orderId
+      ? order.receive(reply)
+      : order.refresh())
   }
 
   async function settleRefused(step: QueuedStep, refused: Refused) {
     const { code, message, status: now = '' } = refused.body
-    if (hasReached(now, step.status)) return remove(step)
     if (
       step.status === 'picked_up' &&
       (now === 'accepted' || now === 'packing')
     )
       return mark(step, { state: 'waiting_for_shop' })
+    // First, so that the step stays owed until the order that refused it is known.
+    await order.refresh()
+    if (hasReached(now, step.status)) return remove(step)
     await mark(step, { state: 'refused', refusal: { code, message } })
     await phone.tell({ type: 'step_refused', refusal: refused })
-    await order.refresh()
   }
 
   /** Rejects when the server cannot be reached, leaving the rest queued. */
   const drain = coalesced(async () => {
+    await queue.recover()
     for (const step of queue.get().filter(isUnsent)) {
       const first = queue
         .get()

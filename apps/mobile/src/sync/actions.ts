@@ -28,33 +28,38 @@ export function createActions(
 
     async setOnline(isOnline: boolean) {
       try {
-        await partner.receive(await api.setOnline(isOnline))
-      } catch (error) {
-        // The server may have made the change, or know why it cannot be made.
-        void catchUp.on('partner')
-        throw error
+        const changed = await api.setOnline(isOnline)
+        await Promise.all([
+          partner.receive(changed),
+          isOnline || offers.withdraw(),
+        ])
+      } finally {
+        // A reply can be lost, or be overtaken by what operations did since.
+        void catchUp.on('partner', 'offer')
       }
-      if (!isOnline) await offers.withdraw()
     },
 
     async changeProfile(profile: Partial<Profile>) {
       await partner.receive(await api.changeProfile(profile))
       outdate(cache, 'documents')
+      void catchUp.on('partner')
     },
 
     async handOver(orderId: string, request: HandoverRequest) {
       await steps.drain()
-      try {
-        const done = await onceOnly.handOver(orderId, request)
-        await Promise.all([
-          order.receive(done.order),
-          balance.receive(done.balance),
-        ])
-      } catch (error) {
-        const learning = catchUp.on('order', 'balance')
-        if (error instanceof Refused) await learning
-        throw error
-      }
+      await onceOnly.handOver(orderId, request, async (key) => {
+        try {
+          const done = await api.handOver(orderId, request, key)
+          await Promise.all([
+            order.receive(done.order),
+            balance.receive(done.balance),
+          ])
+        } catch (error) {
+          const learning = catchUp.on('order', 'balance')
+          if (error instanceof Refused) await learning
+          throw error
+        }
+      })
     },
 
     resendCode: async (orderId: string) =>
@@ -71,10 +76,11 @@ export function createActions(
       void succeeds(() => api.markRead(target.id)).then(() =>
         outdate(cache, 'inbox'),
       )
-      if (target.kind === 'new_order' && order.active()?.id !== target.refId) {
+      const isWon = () => order.active()?.id === target.refId
+      if (target.kind === 'new_order' && !isWon()) {
         await catchUp.on('offer')
         if (offers.current()?.id === target.id) return
-        await phone.tell({ type: 'tapped_offer_gone' })
+        if (!isWon()) await phone.tell({ type: 'tapped_offer_gone' })
       }
       await phone.tell({ type: 'push_opened', target })
     },

@@ -5,28 +5,34 @@ import type { Parts } from './parts'
 
 const IDS_REMEMBERED = 200
 
-const topicsOf: Record<NotificationKind, Topic[]> = {
-  new_order: [],
+// An offer is left out, as it has an alert of its own.
+const topicsOf: Partial<Record<NotificationKind, Topic[]>> = {
   order_update: ['orders'],
   kyc: ['documents'],
   payout: ['payouts', 'transactions'],
   general: ['bankAccounts'],
 }
 
-/** Announces each notification once, however many roads bring it. True if it was new. */
-export function createAnnouncer({ phone, cache, saved }: Parts) {
+export function createAnnouncer({ phone, cache, saved, signedInAt }: Parts) {
   const announced = saved('announced', {
     shape: z.array(z.string()),
     empty: [],
   })
 
-  return async function announce(notification: Notification) {
-    const { id, kind } = notification
-    // An offer has an alert of its own.
-    if (kind === 'new_order' || announced.get().includes(id)) return false
-    outdate(cache, 'inbox', ...topicsOf[kind])
-    await announced.set([...announced.get(), id].slice(-IDS_REMEMBERED))
-    await phone.tell({ type: 'notified', notification })
-    return true
+  return {
+    ids: announced.get,
+
+    /** Announces it once, however many roads bring it. True if it was news. */
+    async announce(notification: Notification) {
+      const { id, kind, createdAt } = notification
+      const topics = topicsOf[kind]
+      const isOld =
+        Date.parse(createdAt) < signedInAt || announced.get().includes(id)
+      if (!topics || isOld) return false
+      outdate(cache, 'inbox', ...topics)
+      await announced.set([...announced.get(), id].slice(-IDS_REMEMBERED))
+      await phone.tell({ type: 'notified', notification })
+      return true
+    },
   }
 }

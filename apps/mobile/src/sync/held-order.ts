@@ -5,6 +5,7 @@ import {
   type OrderUpdate,
 } from '@delivery-partner/rules'
 import { z } from 'zod'
+import { isFinalRefusal } from '../utils/failure'
 import { heldKeys, outdate } from './cache'
 import type { OpenOffer } from './open-offer'
 import type { Parts } from './parts'
@@ -16,14 +17,16 @@ const heldShape = z.object({
 })
 export type OrderHeld = z.infer<typeof heldShape>
 
+const NO_ORDER: OrderHeld = { order: null, isEndSeen: false }
+
 /** The one home of the order that the partner last accepted. */
 export function createHeldOrder(
-  { phone, api, cache, saved }: Parts,
+  { phone, clock, api, cache, saved }: Parts,
   offers: OpenOffer,
 ) {
   const held = saved('order', {
     shape: heldShape,
-    empty: { order: null, isEndSeen: false },
+    empty: NO_ORDER,
     onChange: (value) => cache.setQueryData(heldKeys.order, value),
   })
 
@@ -39,7 +42,7 @@ export function createHeldOrder(
       before &&
       (isSame
         ? order.version < before.version
-        : order.offeredAt < before.offeredAt)
+        : clock.isOutdated(order.offeredAt, before.offeredAt))
     )
       return
 
@@ -51,6 +54,16 @@ export function createHeldOrder(
         isActive(order.status) &&
         phone.tell({ type: 'order_won', orderId: order.id }),
     ])
+  }
+
+  async function readEnding({ id }: Order) {
+    try {
+      await receive(await api.order(id))
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error
+      // The server has no such order, as after a restore from backup.
+      if (held.get().order?.id === id) await held.set(NO_ORDER)
+    }
   }
 
   return {
@@ -74,7 +87,7 @@ export function createHeldOrder(
       const last = held.get().order
       const hasEndedUnread =
         last && last.id !== order?.id && !last.deliveredAt && !last.cancelledAt
-      if (hasEndedUnread) await receive(await api.order(last.id))
+      if (hasEndedUnread) await readEnding(last)
       if (order) await receive(order)
     },
 

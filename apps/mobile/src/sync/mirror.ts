@@ -4,11 +4,13 @@ import {
   offerEndings,
   type OrderUpdate,
   type Ping,
+  SECOND,
   type ServerFrame,
 } from '@delivery-partner/rules'
 import { createActionQueue } from './action-queue'
 import { createAnnouncer } from './announcer'
 import { createCatchUp } from './catch-up'
+import { createFeed } from './feed'
 import { createHeldOrder } from './held-order'
 import { createHeldPartner } from './held-partner'
 import { createLiveBalance } from './live-balance'
@@ -16,12 +18,14 @@ import { createOfferAnswers } from './offer-answers'
 import { createOpenOffer } from './open-offer'
 import type { Parts } from './parts'
 import { createPingBuffer } from './ping-buffer'
-import { createFeed } from './push-channel'
 import type { Link } from './status'
+
+// A frame that seems older than this suggests that the phone's clock has jumped on.
+const OLDEST_LIKELY_FRAME_MS = 5 * SECOND
 
 /** The phone's copy of the partner's state, and the three roads that feed it. */
 export function createMirror(parts: Parts) {
-  const { api, cache, status } = parts
+  const { phone, clock, api, cache, status } = parts
   const partner = createHeldPartner(parts)
   const balance = createLiveBalance(parts)
   const offers = createOpenOffer(parts)
@@ -29,10 +33,11 @@ export function createMirror(parts: Parts) {
   const answers = createOfferAnswers(parts, offers, order)
   const steps = createActionQueue(parts, order)
   const pings = createPingBuffer(parts, sendPings)
-  const announce = createAnnouncer(parts)
+  const announcer = createAnnouncer(parts)
   const pushes = createFeed<Notification>()
   let toConfirm: string[] = []
   let lastFrameAt = 0
+  let gaps = 0
 
   // The second road: asking.
   const catchUp = createCatchUp(
@@ -42,20 +47,25 @@ export function createMirror(parts: Parts) {
       order: order.refresh,
       balance: refreshBalance,
       partner: partner.refresh,
-      pings: pings.sendLeftovers,
+      // In a pocket, only a ping's reply brings the notifications that were missed.
+      pings: async () =>
+        (pings.isEmpty() && phone.isInFront()) || pings.flush(),
     },
-    (name, isDone) => {
-      if (name === 'balance' || name === 'partner')
-        status.setState({ [`${name}Failed`]: !isDone })
+    {
+      onProgress: (isCaughtUp) => status.setState({ isCaughtUp }),
+      onOutcome(name, isDone) {
+        if (name === 'balance' || name === 'partner')
+          status.setState({ [`${name}Failed`]: !isDone })
+      },
     },
   )
 
   async function refreshBalance() {
-    const isLive = () => status.getState().link === 'live'
     // Only a read made with the stream already open leaves no gap between the two.
-    const wasLive = isLive()
+    const gapsBefore = gaps
     await balance.refresh()
-    if (wasLive && isLive()) status.setState({ isBalanceLive: true })
+    if (gaps === gapsBefore && status.getState().link === 'live')
+      status.setState({ isBalanceLive: true })
   }
 
   // The third road: the reply to a ping.
@@ -67,29 +77,33 @@ export function createMirror(parts: Parts) {
     toConfirm = reply.notifications
       .slice(0, limits.pageSize)
       .map(({ id }) => id)
-    const wereNew = await Promise.all(reply.notifications.map(announce))
-    const contradictsOrder = offers.inDoubt() || (reply.offer && order.active())
+    const wereNew = await Promise.all(
+      reply.notifications.map(announcer.announce),
+    )
+    // Left for after the ping, so that a slow read cannot hold up the next one.
     if (wereNew.includes(true))
-      await catchUp.on('order', 'steps', 'partner', 'balance')
-    else if (contradictsOrder) await catchUp.on('offer', 'order')
-    return reply
+      catchUp.owe('order', 'steps', 'partner', 'balance')
+    if (reply.offer && order.active()) catchUp.owe('order', 'balance')
+    if (offers.inDoubt()) catchUp.owe('offer')
   }
 
   // The first road: the stream.
   async function onFrame(frame: ServerFrame) {
+    if (frame.type === 'ready') noteGap()
     lastFrameAt = frame.serverTime
+    if (clock.now() - lastFrameAt > OLDEST_LIKELY_FRAME_MS)
+      void catchUp.on('offer')
     switch (frame.type) {
       case 'ready':
         void cache.invalidateQueries({}, { cancelRefetch: false })
         return catchUp.all()
       case 'heartbeat':
-        await offers.check()
-        return catchUp.retryFailed()
+        return catchUp.onOwed()
       case 'offer':
-        // One that arrives with no time left suggests a clock that has jumped.
-        return offers.msLeft(frame.data) > 0
-          ? offers.receive(frame.data)
-          : catchUp.on('offer')
+        // Offline, it is either from before going offline or ahead of going online.
+        return partner.current()?.isOnline === false
+          ? catchUp.on('offer', 'partner')
+          : offers.receive(frame.data)
       case 'balance':
         return balance.receive(frame.data)
       case 'notification':
@@ -111,11 +125,18 @@ export function createMirror(parts: Parts) {
     )
   }
 
+  /** Frames may have been missed since the last one. */
+  function noteGap() {
+    gaps++
+    if (!status.getState().isBalanceLive) return
+    void balance.heldUntil(lastFrameAt)
+    status.setState({ isBalanceLive: false })
+  }
+
   function onLink(link: Link) {
-    const before = status.getState()
-    if (link === before.link) return
-    if (before.isBalanceLive) void balance.heldUntil(lastFrameAt)
-    status.setState({ link, isBalanceLive: false })
+    if (link === status.getState().link) return
+    status.setState({ link })
+    noteGap()
   }
 
   return {
@@ -127,7 +148,7 @@ export function createMirror(parts: Parts) {
     steps,
     pings,
     pushes,
-    announce,
+    announcer,
     catchUp,
     onFrame,
     onLink,

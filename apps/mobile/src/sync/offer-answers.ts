@@ -5,7 +5,8 @@ import {
   type RefusalCode,
   type RejectRequest,
 } from '@delivery-partner/rules'
-import { Refused } from '../utils/failure'
+import { isFinalRefusal, Refused } from '../utils/failure'
+import { succeeds } from '../utils/promises'
 import type { HeldOrder } from './held-order'
 import type { OpenOffer } from './open-offer'
 import type { Parts } from './parts'
@@ -18,17 +19,23 @@ const endingByRefusal: Partial<Record<RefusalCode, OfferEnding>> = {
 
 /** Each answer rejects only if the offer is, as far as is known, still open. */
 export function createOfferAnswers(
-  { api, status }: Parts,
+  { phone, api, status }: Parts,
   offers: OpenOffer,
   order: HeldOrder,
 ) {
-  /** Asks what became of an offer. True if that settled it. */
+  /** Asks what became of an offer, and closes it if it is over. */
   async function findOut({ id, orderId }: Offer) {
-    const seen = await api.order(orderId)
-    const ending = offerEndings.find((name) => name === seen.status)
-    if (seen.partnerId) await order.receive(seen)
-    else if (ending) await offers.close(id, ending)
-    return seen.status !== 'offered'
+    try {
+      const seen = await api.order(orderId)
+      if (seen.partnerId) await order.receive(seen)
+      const ending = seen.partnerId
+        ? 'accepted'
+        : offerEndings.find((name) => name === seen.status)
+      if (ending) await offers.close(id, ending)
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error
+      await offers.close(id, 'cancelled')
+    }
   }
 
   async function answer(offer: Offer, send: () => Promise<unknown>) {
@@ -39,8 +46,10 @@ export function createOfferAnswers(
         error instanceof Refused && endingByRefusal[error.body.code]
       if (ending) return offers.close(offer.id, ending)
       // The reply may be all that was lost.
-      const isSettled = await findOut(offer).catch(() => false)
-      if (!isSettled && offers.current()?.id === offer.id) throw error
+      await succeeds(() => findOut(offer))
+      if (offers.current()?.id === offer.id) throw error
+      if (offers.inDoubt()?.id === offer.id)
+        await phone.tell({ type: 'offer_closed', offer, outcome: 'unsure' })
     }
   }
 
@@ -48,7 +57,7 @@ export function createOfferAnswers(
     async accept(offer: Offer) {
       if (status.getState().acceptingId === offer.id) return
       status.setState({ acceptingId: offer.id })
-      void offers.markInDoubt()
+      void offers.markInDoubt(offer)
       try {
         await answer(offer, async () =>
           order.receive(await api.accept(offer.orderId)),

@@ -23,20 +23,22 @@ export function createOnceOnlyWrites({ phone, clock, api, saved }: Parts) {
     send: (key: string) => Promise<Reply>,
     { mustStore = false } = {},
   ) {
+    const fresh = phone.randomId()
     const withKey = (keys: Record<string, string>) => ({
-      [job]: phone.randomId(),
+      [job]: fresh,
       ...keys,
     })
-    await (mustStore
-      ? unanswered.commit(withKey)
-      : unanswered.set(withKey(unanswered.get())))
+    await unanswered.commit(withKey).catch((notStored: unknown) => {
+      if (mustStore) throw notStored
+      return unanswered.set(withKey(unanswered.get()))
+    })
 
     function forget() {
       const { [job]: spent, ...others } = unanswered.get()
       return unanswered.set(others)
     }
     try {
-      const reply = await send(String(unanswered.get()[job]))
+      const reply = await send(unanswered.get()[job] ?? fresh)
       await forget()
       return reply
     } catch (error) {
@@ -46,14 +48,14 @@ export function createOnceOnlyWrites({ phone, clock, api, saved }: Parts) {
   }
 
   return {
-    // The same digits again are a retry; other digits are a new attempt.
-    handOver: (orderId: string, request: HandoverRequest) =>
+    /** The same digits are a retry until `attempt` has settled; others are a new attempt. */
+    handOver: (
+      orderId: string,
+      { code, cashCollected }: HandoverRequest,
+      attempt: (key: string) => Promise<void>,
+    ) =>
       keyed('handover', (key) =>
-        api.handOver(
-          orderId,
-          request,
-          [key, orderId, request.code, request.cashCollected].join(),
-        ),
+        attempt([key, orderId, code, cashCollected].join()),
       ),
 
     resendCode: (orderId: string) =>

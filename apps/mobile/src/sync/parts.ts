@@ -14,4 +14,6 @@ export interface Parts {
   cache: QueryClient
   status: StoreApi<Status>
   saved: Shelf['saved']
+  /** In the server's epoch milliseconds. Nothing before it is news. */
+  signedInAt: number
 }

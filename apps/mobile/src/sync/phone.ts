@@ -21,7 +21,9 @@ export type OfferOutcome =
   | 'went_offline'
   /** The server no longer has it, and the phone did not hear why. */
   | 'gone'
-  /** Its time ran out with an accept still unanswered. */
+  /** It is over, and the result of its accept is about to be known. */
+  | 'finding_out'
+  /** It is over, and the server cannot be asked what its accept came to. */
   | 'unsure'
 
 /** What the partner should be told or shown. */
@@ -35,6 +37,7 @@ export type News =
   | { type: 'step_refused'; refusal: Refused }
   | { type: 'storage_failed' }
   | { type: 'session_refused' }
+  | { type: 'signed_out'; notificationIds: string[] }
 
 /** All that this folder needs of a device, so that a simulation can be one. */
 export interface Phone {
@@ -59,6 +62,8 @@ export interface Phone {
 
   /** The phone's own clock, which may be set wrong. */
   now(): number
+  /** Milliseconds on a clock that cannot be set, but stops while the phone sleeps. */
+  uptime(): number
   /** Gives a way to cancel. In the background it may never fire. */
   setTimer(action: () => void, ms: number): () => void
   random(): number

@@ -1,9 +1,4 @@
-import {
-  limits,
-  type Ping,
-  pingSchema,
-  type PingsReply,
-} from '@delivery-partner/rules'
+import { limits, type Ping, pingSchema } from '@delivery-partner/rules'
 import { z } from 'zod'
 import { isFinalRefusal } from '../utils/failure'
 import { coalesced } from '../utils/promises'
@@ -11,7 +6,7 @@ import type { Parts } from './parts'
 import type { Fix } from './phone'
 
 // A fix that comes a little early still counts, or every other one would be lost.
-const EARLY_SHARE = 0.8
+const EARLY_SHARE = 0.9
 
 /** Six decimals of a degree are about 10 cm; more would only cost data. */
 const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6
@@ -19,7 +14,7 @@ const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6
 /** Positions are stored first, and removed only when the server has them. */
 export function createPingBuffer(
   { phone, clock, saved }: Parts,
-  send: (pings: Ping[]) => Promise<PingsReply>,
+  send: (pings: Ping[]) => Promise<void>,
 ) {
   const buffer = saved('pings', { shape: z.array(pingSchema), empty: [] })
   let lastKeptAt = -Infinity
@@ -45,7 +40,7 @@ export function createPingBuffer(
       await buffer.set(buffer.get().filter((ping) => !done.has(ping)))
   })
 
-  /** With no position it still calls in on time, since the reply carries offers. */
+  /** With no new position it still calls in on time, since the reply carries offers. */
   async function record(fixes: Fix[], everyMs: number) {
     // Either way round, because the phone's clock can be set back.
     const isDue = (time: number, last: number) =>
@@ -59,14 +54,8 @@ export function createPingBuffer(
       await buffer.set(
         [...buffer.get(), ...pings].slice(-limits.pingsPerRequest),
       )
-    if (pings.length || (!fixes.length && isDue(phone.now(), lastSentAt)))
-      await flush()
+    if (pings.length || isDue(phone.now(), lastSentAt)) await flush()
   }
 
-  return {
-    record,
-    async sendLeftovers() {
-      if (buffer.get().length) await flush()
-    },
-  }
+  return { record, flush, isEmpty: () => !buffer.get().length }
 }

@@ -1,5 +1,6 @@
 import { type Notification, notificationSchema } from '@delivery-partner/rules'
 import type { z } from 'zod'
+import { createFeed, type Feed } from './feed'
 
 /** What a tap needs to know of its notification. */
 export const pushTarget = notificationSchema.pick({
@@ -10,8 +11,6 @@ export const pushTarget = notificationSchema.pick({
 })
 export type PushTarget = z.infer<typeof pushTarget>
 
-/** Takes a listener, and gives a way to remove it. */
-type Feed<Value> = (listener: (value: Value) => void) => () => void
 export type PushFeed = Feed<Notification>
 
 export interface PushChannel {
@@ -34,18 +33,6 @@ export const streamPushChannel = (
       if (target) listener(target)
     }),
 })
-
-export function createFeed<Value>() {
-  const listeners = new Set<(value: Value) => void>()
-  const listen: Feed<Value> = (listener) => {
-    listeners.add(listener)
-    return () => void listeners.delete(listener)
-  }
-  return {
-    listen,
-    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
-  }
-}
 
 /** For tests: plays its script on `register`, and `open` stands for a tap. */
 export function scriptedPushChannel(script: Notification[]) {

@@ -60,13 +60,17 @@ export function createShelf(phone: Phone, partnerId: string) {
       const text = await phone.storage.getItem(key)
       wasRead = true
       const stored = text === null ? empty : unpack(text, shape)
-      if (stored === undefined) warn()
-      else show(stored)
+      if (stored !== undefined) return show(stored)
+      warn()
+      await phone.storage.removeItem(key)
+    }
+
+    async function recover() {
+      if (outlastsSignOut && !wasRead) await read()
     }
 
     async function write(latest: () => Value) {
-      // Unsent work that could not be read at launch must not be written over.
-      if (outlastsSignOut && !wasRead) await read()
+      await recover()
       if (!isClosed) await phone.storage.setItem(key, pack(latest()))
     }
 
@@ -74,13 +78,16 @@ export function createShelf(phone: Phone, partnerId: string) {
     return {
       get: () => value,
 
+      /** Reads unsent work that was unreadable at launch. Until then it is not written over. */
+      recover: async () => wasRead || inTurn(recover).catch(warn),
+
       /** Takes effect at once, and is stored if it can be. */
       set(next: Value) {
         show(next)
         return inTurn(() => write(() => value)).catch(warn)
       },
 
-      /** Takes effect only once it is stored. */
+      /** Takes effect only once it is stored. `change` runs twice, so it must be pure. */
       commit: (change: (value: Value) => Value) =>
         inTurn(async () => {
           await write(() => change(value)).catch(() =>

@@ -10,7 +10,7 @@ import { createMirror } from './mirror'
 import type { Parts } from './parts'
 import type { Fix, Phone } from './phone'
 import { createShelf } from './saved'
-import type { ServerClock } from './server-clock'
+import { CLOCK_JUMP_MS, type ServerClock } from './server-clock'
 import { createStatus } from './status'
 
 const PING_EVERY_MS = { online: 15 * SECOND, delivering: 5 * SECOND }
@@ -20,7 +20,7 @@ export async function openSession(
   phone: Phone,
   clock: ServerClock,
   auth: Authorised,
-  partnerId: string,
+  { partnerId, signedInAt }: { partnerId: string; signedInAt: number },
 ) {
   const shelf = createShelf(phone, partnerId)
   const [api, cache, status] = [
@@ -28,9 +28,17 @@ export async function openSession(
     createCache(),
     createStatus(),
   ]
-  const parts: Parts = { phone, clock, api, cache, status, saved: shelf.saved }
+  const parts: Parts = {
+    phone,
+    clock,
+    api,
+    cache,
+    status,
+    saved: shelf.saved,
+    signedInAt,
+  }
   const mirror = createMirror(parts)
-  const { partner, order, offers, pings, catchUp } = mirror
+  const { partner, order, offers, pings, announcer, catchUp } = mirror
   const actions = createActions(parts, mirror)
   const stream = createEventStream(parts, auth, mirror)
   const push = phone.pushChannel(mirror.pushes.listen)
@@ -40,12 +48,13 @@ export async function openSession(
     onChange: clock.assume,
   })
   let trackedEveryMs: number | null | undefined
+  // The last launch may have been killed just as duty ended.
+  let wasOnDuty = true
   let isClosed = false
 
   function pingEveryMs() {
     // From the tap on, as Android changes the rate only while the app is in front.
-    if (order.active() || status.getState().acceptingId)
-      return PING_EVERY_MS.delivering
+    if (order.active() || offers.inDoubt()) return PING_EVERY_MS.delivering
     return partner.current()?.isOnline ? PING_EVERY_MS.online : null
   }
 
@@ -53,9 +62,18 @@ export async function openSession(
   function reconcile() {
     if (isClosed) return
     const everyMs = pingEveryMs()
-    if (everyMs !== trackedEveryMs) phone.track((trackedEveryMs = everyMs))
-    stream.setWanted(phone.isInFront() || everyMs !== null)
-    if (Math.abs(clock.offsetMs() - clockOffset.get()) > SECOND)
+    const isOnDuty = everyMs !== null
+    const hasDutyEnded = wasOnDuty && !isOnDuty
+    wasOnDuty = isOnDuty
+    // The notification that says why it ended may be yet to come.
+    if (hasDutyEnded) void catchUp.on('pings')
+    // In a pocket only tracking wakes the app, so it stays while anything is owed.
+    const mayChange =
+      isOnDuty || phone.isInFront() || status.getState().isCaughtUp
+    if (mayChange && everyMs !== trackedEveryMs)
+      phone.track((trackedEveryMs = everyMs))
+    stream.setWanted(phone.isInFront() || isOnDuty)
+    if (Math.abs(clock.offsetMs() - clockOffset.get()) > CLOCK_JUMP_MS)
       void clockOffset.set(clock.offsetMs())
   }
 
@@ -76,23 +94,26 @@ export async function openSession(
     if (lastFix) status.setState({ lastFix })
     const everyMs = pingEveryMs()
     stream.check()
-    await Promise.all([
+    const [isReachable] = await Promise.all([
+      succeeds(() => everyMs && pings.record(fixes, everyMs)),
       offers.check(),
       catchUp.on('steps'),
-      everyMs &&
-        succeeds(() => pings.record(fixes, everyMs).then(catchUp.retryFailed)),
     ])
+    if (isReachable) await catchUp.onOwed()
   }
 
   await shelf.load()
   await offers.check()
+  // What is stored may be from just before the app was killed.
+  catchUp.owe('order', 'partner', 'balance')
   const subscriptions = [
     cache
       .getQueryCache()
       .subscribe(({ type }) => type === 'updated' && reconcile()),
     status.subscribe(reconcile),
+    clock.onHeard(offers.check),
     push.onMessage(async (notification) => {
-      const isNew = await mirror.announce(notification)
+      const isNew = await announcer.announce(notification)
       if (isNew && notification.kind !== 'order_update')
         await catchUp.on('partner')
     }),
@@ -125,6 +146,7 @@ export async function openSession(
       await offers.withdraw()
       await shelf.close(options)
       cache.clear()
+      await phone.tell({ type: 'signed_out', notificationIds: announcer.ids() })
     },
   }
 }

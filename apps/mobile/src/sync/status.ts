@@ -12,6 +12,8 @@ export interface Status {
   /** Whether the last try to read each one failed. */
   partnerFailed: boolean
   balanceFailed: boolean
+  /** Nothing is waiting to be sent or asked. */
+  isCaughtUp: boolean
   /** Nothing can have changed the balance without the phone hearing of it. */
   isBalanceLive: boolean
   /** A move of the balance that the partner has not been shown yet. */
@@ -27,6 +29,7 @@ export const createStatus = () =>
     link: 'connecting',
     partnerFailed: false,
     balanceFailed: false,
+    isCaughtUp: false,
     isBalanceLive: false,
     unseenChange: null,
     steps: [],
