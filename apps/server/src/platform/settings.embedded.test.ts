@@ -60,6 +60,11 @@ test.for([
   ['SMS_BODY', '{"to": "{to}"}', '{text} or {code}'],
   ['SMS_BODY', '{"text": "{text}"}', '{to} or {phone}'],
   ['SMS_BODY', '{"sms": "{to} {text} {templateID}"}', '{templateID}'],
+  [
+    'SMS_BODY',
+    '{"sms": "{to} {text}", "entity": 1101160000000012345}',
+    'in quotes',
+  ],
   ['SMS_SIGN_IN_TEXT', 'Your code is {#var#}', '{code}'],
   ['SMS_SIGN_IN_TEXT', '{code} for {order}', '{order}'],
 ])('%s=%j is refused with its cause', ([name, typed, cause]) => {

@@ -47,6 +47,11 @@ export const smsSettings = {
     .default({}),
   SMS_BODY: z
     .string()
+    // A DLT id has 19 digits, and as a JSON number it would be rounded.
+    .refine(
+      (text) => !/"\s*:\s*\d{16}/.test(text),
+      'put long numbers in quotes',
+    )
     .transform(asJson)
     .pipe(z.record(z.string(), z.json()))
     .superRefine(
