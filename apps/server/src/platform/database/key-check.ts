@@ -10,12 +10,12 @@ export const keyMark = (cipher: Cipher) => cipher.digest('key_check')
 /** Ties the data to the first key used on it: another could not decrypt it. */
 export async function checkSecretKey(db: Db, cipher: Cipher) {
   const fact = { name: 'key_check', value: keyMark(cipher) }
-  await db.insert(serverFacts).values(fact).onConflictDoNothing()
   const [stored] = await db
     .select()
     .from(serverFacts)
     .where(eq(serverFacts.name, fact.name))
-  if (stored?.value !== fact.value)
+  if (!stored) await db.insert(serverFacts).values(fact)
+  else if (stored.value !== fact.value)
     throw new PlainError(
       'SECRET_KEY is not the key that this data was stored with.',
     )
