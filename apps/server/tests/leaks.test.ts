@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { documentTypes } from '@delivery-partner/rules'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
+import * as cipher from '../src/platform/cipher'
 import {
   documentForm,
   sampleAccount,
@@ -13,6 +14,12 @@ import {
 } from '../testing/samples'
 import { useServer } from '../testing/use-server'
 import { rowsOf } from './stored-data'
+
+// A random code could equal an amount, or the end of a masked number.
+const { randomText } = cipher
+vi.spyOn(cipher, 'randomText').mockImplementation((length, alphabet) =>
+  alphabet ? randomText(length, alphabet) : '583927'.slice(0, length),
+)
 
 const server = await useServer({ LOG_LEVEL: 'debug' })
 const query = (text) => rowsOf(server.platform.database.db, text)
@@ -84,14 +91,9 @@ async function workADay() {
     ops,
     'POST /ops/orders',
     sampleOrder({
-      // No figure has four digits, so none can be taken for the handover code.
-      code: 'DAY-1',
-      items: [{ name: 'Mutton keema', weightGrams: 450, quantity: 1 }],
       paymentMethod: 'cod',
       codAmountPaise: 500_00,
       basePaise: 150_00,
-      bonusPaise: 0,
-      tipPaise: 0,
     }),
   )
   const path = `/orders/${order.id}`
@@ -182,6 +184,7 @@ const placesWith = (wanted, values) => [
 ]
 
 test('no column holds a secret at any point of the day', () => {
+  expect(order.deliveryOtp).toBe('5839')
   expect(placesWith(secrets, stored)).toEqual([])
   expect(placesWith([phone], stored)).toEqual(['partners.phone'])
 })

@@ -151,14 +151,18 @@ test.runIf(onPostgres)(
 
 test('a later release restores this backup; this one refuses a later backup', async () => {
   const [target, laterFile] = [await freshDatabase(), newPath()]
-  const later = laterRelease(
-    newPath(),
-    'alter table orders rename customer_name to buyer',
+  const folder = vi.spyOn(paths, 'migrationsFolder', 'get')
+  function restoreAndThen(migration) {
+    folder.mockReset().mockReturnValue(laterRelease(newPath(), migration))
+    return runWith(target, restore, file)
+  }
+
+  // Failing at its last step must leave the target empty for the next try.
+  await expect(restoreAndThen('select 1 / 0')).rejects.toThrow('by zero')
+  await restoreAndThen('alter table orders rename customer_name to buyer')
+  await expect(runWith(target, restore, file)).rejects.toThrow(
+    'newer than the backup',
   )
-  const folder = vi
-    .spyOn(paths, 'migrationsFolder', 'get')
-    .mockReturnValue(later)
-  await runWith(target, restore, file)
   await runWith(target, backup, laterFile)
   folder.mockRestore()
 
