@@ -36,13 +36,16 @@ export function createEventStream(
   { onFrame, onLink }: Listeners,
 ) {
   let socket: ReturnType<Phone['openSocket']> | null = null
-  let next: { at: number; action(): void; cancel(): void } | null = null
+  let next: { isDue(): boolean; action(): void; cancel(): void } | null = null
   let failures = 0
 
   // Kept as a deadline too, since timers freeze in the background.
   function schedule(action: () => void, ms: number) {
     next?.cancel()
-    next = { at: phone.now() + ms, action, cancel: phone.setTimer(action, ms) }
+    const since = phone.now()
+    // Either way round, because the phone's clock can be set back.
+    const isDue = () => Math.abs(phone.now() - since) >= ms
+    next = { isDue, action, cancel: phone.setTimer(action, ms) }
   }
 
   function drop() {
@@ -110,7 +113,7 @@ export function createEventStream(
 
     /** Does what a frozen timer would have done by now. */
     check() {
-      if (next && phone.now() >= next.at) next.action()
+      if (next?.isDue()) next.action()
     },
 
     /** Skips the wait before the next try. */
