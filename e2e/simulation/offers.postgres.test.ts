@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '@delivery-partner/rules'
+import { HOUR, MINUTE, SECOND } from '@delivery-partner/rules'
 import { expect, test } from 'vitest'
 import { markHeard } from '../../apps/server/src/locations/presence'
 import { atOnce } from '../../apps/server/testing/back-office'
@@ -57,6 +57,8 @@ test(
 
     const offers = await time.play(async () => {
       const { handsets, offers } = await createFleet(world, 4, WEATHER)
+      // So that access tokens run out even in a short run.
+      time.skip(55 * MINUTE)
       for (const handset of handsets) handset.misbehave(MISHAPS)
       world.restartNowAndThen()
       for (let made = 0; made < OFFERS;) {

@@ -6,7 +6,7 @@ export function createTimeline() {
   const events = []
   const watchers = []
 
-  /** Gives a way to cancel. */
+  /** Gives a way to cancel. `action` is awaited, so it must not wait for virtual time. */
   function after(ms, action) {
     const event = { at: now + Math.max(Math.ceil(ms), 0), action }
     const before = events.findLastIndex(({ at }) => at <= event.at)
@@ -24,6 +24,12 @@ export function createTimeline() {
     repeat(action) {
       const run = async () => after(await action(), run)
       after(0, run)
+    },
+
+    /** Moves on, and takes all that is planned along. */
+    skip(ms) {
+      now += ms
+      for (const event of events) event.at += ms
     },
 
     /** Lets a story do real input or output. */

@@ -72,7 +72,7 @@ export function socketOver(world, link, { isBlocked, isAlive, onFrame }) {
       link.maybeRepeat(unlessDead(() => deliver(String(data))))
     },
     ping: () => travel('up', () => world.settled(real.pong())),
-    close: (code) => socket.onclose({ code }),
+    close: (code) => void socket.onclose({ code }),
   }
 
   const socket = {

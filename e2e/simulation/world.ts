@@ -43,11 +43,16 @@ export async function createWorld(name) {
 
   const sockets = new Map()
   const unfinished = []
+  let framesTold = 0
 
   function followServer() {
     const { background, hub } = server.platform
     const [{ run }, { tell }] = [background, hub]
-    hub.tell = (...frame) => (world.onTell?.(...frame), tell(...frame))
+    hub.tell = (...frame) => {
+      framesTold++
+      world.onTell?.(...frame)
+      tell(...frame)
+    }
     background.run = (task) => {
       const outcome = run(task)
       unfinished.push(outcome)
@@ -101,9 +106,11 @@ export async function createWorld(name) {
         ),
       ),
 
-    request(line, body, headers) {
-      const reply = callerAt(server).send(line, body, headers)
-      return line.startsWith('GET') ? reply : settled(reply)
+    async request(line, body, headers) {
+      const toldBefore = framesTold
+      const reply = await callerAt(server).send(line, body, headers)
+      await Promise.all(unfinished.splice(0))
+      return framesTold === toldBefore ? reply : settled(reply)
     },
 
     async openSocket(onEvent) {
