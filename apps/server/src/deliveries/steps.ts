@@ -49,11 +49,12 @@ export async function takePartnerStep(
   const { status, lat, lng, overrideReason, at = work.now } = step
   requireStep(order, status)
   const overrides = status === 'picked_up' && usesOverride(order, step)
+  const reason = overrides ? overrideReason : null
   await changeOrder(
     work,
     order,
     { status, ...(overrides && { overrideReason, overriddenAt: work.now }) },
-    { status, reason: overrideReason, lat, lng, at: earlier(at, work.now) },
+    { status, reason, lat, lng, at: earlier(at, work.now) },
   )
   if (status === 'out_for_delivery') await queueHandoverSms(work, order.id)
 }
