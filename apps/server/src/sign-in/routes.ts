@@ -5,6 +5,7 @@ import {
   tokensSchema,
   verifyCodeRequest,
 } from '@delivery-partner/rules'
+import { normalizeIP } from '@fastify/rate-limit'
 import { z } from 'zod'
 import type { Router } from '../platform/http/router'
 import { sendSignInCode } from './codes'
@@ -24,7 +25,7 @@ export function signInRoutes(
       reply: z.object({}),
     },
     async ({ body }, { ip }) => {
-      await sendSignInCode(platform, body.phone, ip)
+      await sendSignInCode(platform, body.phone, normalizeIP(ip))
       return {}
     },
   )

@@ -34,7 +34,7 @@ function tokenIn(frame: RawData) {
 /** Serves `/stream`, and gives a way to close it. */
 export function serveStream(
   server: Server,
-  { hub, background }: Platform,
+  { hub, background, clock }: Platform,
   gate: StreamGate,
 ) {
   const stream = new WebSocketServer({
@@ -43,6 +43,7 @@ export function serveStream(
     maxPayload: LARGEST_FRAME_BYTES,
     WebSocket: PhoneSocket,
   })
+  stream.on('headers', (lines) => lines.push(`X-Server-Time: ${clock()}`))
 
   async function attend(socket: PhoneSocket, session: Session) {
     // Undefined when the database could not be asked.
