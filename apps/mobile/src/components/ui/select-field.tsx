@@ -1,16 +1,17 @@
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useEffect, useRef, useState } from 'react'
+import { use, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Dimensions, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown'
 import { twMerge } from 'tailwind-merge'
+import { useStore } from 'zustand'
 import { shadows, useColors } from '@/theme'
 import { Field, fieldBox, type FieldProps } from './field'
 import { Icon } from './icon'
 import { Inert } from './inert'
 import type { Option, SingleChoice } from './option'
-import { useLayers } from './sheet/stack'
+import { SheetStack } from './sheet/stack'
 import { Text } from './text'
 import { Touchable } from './touchable'
 
@@ -67,7 +68,7 @@ export function SelectField<Value extends string>({
   const [side, setSide] = useState<'top' | 'bottom'>('bottom')
 
   // The list is a window of its own, and would cover a sheet that opens later.
-  const sheets = useLayers((layers) => layers.length)
+  const sheets = useStore(use(SheetStack), (layers) => layers.length)
   useEffect(() => dropdown.current?.close(), [sheets])
 
   const chosen = options.find((option) => option.value === value)

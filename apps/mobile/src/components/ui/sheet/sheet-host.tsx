@@ -1,13 +1,15 @@
-import { Fragment, type PropsWithChildren } from 'react'
+import { Fragment, type PropsWithChildren, useState } from 'react'
+import { useStore } from 'zustand'
 import { Inert } from '../inert'
-import { useLayers } from './stack'
+import { createStack, SheetStack } from './stack'
 
 export function SheetHost({ children }: PropsWithChildren) {
-  const layers = useLayers()
+  const [stack] = useState(createStack)
+  const layers = useStore(stack)
   const top = layers.findLast((layer) => !layer.closing)
 
   return (
-    <>
+    <SheetStack value={stack}>
       <Inert when={top !== undefined} className="flex-1">
         {children}
       </Inert>
@@ -16,6 +18,6 @@ export function SheetHost({ children }: PropsWithChildren) {
           {render({ closing, onTop: id === top?.id })}
         </Fragment>
       ))}
-    </>
+    </SheetStack>
   )
 }

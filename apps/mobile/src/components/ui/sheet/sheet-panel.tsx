@@ -165,7 +165,9 @@ export function SheetPanel({
                     <View className="overflow-hidden rounded-t-3xl">{top}</View>
                   )}
                   <FormScroll alwaysBounceVertical={false}>
-                    <View className="gap-3 px-5 pb-4 pt-2">{children}</View>
+                    <View className="grow gap-3 px-5 pb-4 pt-2">
+                      {children}
+                    </View>
                   </FormScroll>
                   {footer ? (
                     <View className="gap-2 border-t border-line px-5 py-3">

@@ -20,7 +20,7 @@ export function SheetTitle({ title, onClose }: SheetTitleProps) {
           onClose ? 'opacity-50' : 'opacity-0',
         )}
       />
-      <View className="min-h-14 flex-row items-center gap-2 pl-5 pr-4">
+      <View className="min-h-14 flex-row items-center gap-2 py-1 pl-5 pr-4">
         <Heading
           variant="heading"
           className="flex-1"

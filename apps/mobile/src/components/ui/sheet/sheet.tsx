@@ -5,7 +5,7 @@ import {
 import { use, useLayoutEffect, useRef } from 'react'
 import { useInFront } from '../use-in-front'
 import { SheetPanel, type SheetPanelProps } from './sheet-panel'
-import { newLayer } from './stack'
+import { newLayer, SheetStack } from './stack'
 
 export interface SheetProps extends SheetPanelProps {
   open: boolean
@@ -15,14 +15,15 @@ export interface SheetProps extends SheetPanelProps {
 export function Sheet({ open, ...panel }: SheetProps) {
   const navigation = use(NavigationContext)
   const route = use(NavigationRouteContext)
+  const stack = use(SheetStack)
   const shown = useInFront() && open
   const layer = useRef<ReturnType<typeof newLayer>>(null)
 
   useLayoutEffect(() => {
     if (!shown) return
-    layer.current = newLayer()
+    layer.current = newLayer(stack)
     return layer.current.close
-  }, [shown])
+  }, [shown, stack])
 
   // Any later than layout, and an input inside would lose its caret's place.
   useLayoutEffect(() => {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react'
-import { create } from 'zustand'
+import { createContext, type ReactNode } from 'react'
+import { createStore } from 'zustand'
 
 export const CLOSING_MS = 200
 
@@ -17,17 +17,20 @@ interface Layer {
 }
 
 /** The sheets on screen, lowest first. */
-export const useLayers = create<Layer[]>(() => [])
+export const createStack = () => createStore<Layer[]>(() => [])
+type Stack = ReturnType<typeof createStack>
 
-const update = (change: (layers: Layer[]) => Layer[]) =>
-  useLayers.setState(change, true)
+/** Each host has its own, so a closing sheet cannot outlive its partner's session. */
+export const SheetStack = createContext(createStack())
 
 let lastId = 0
 
 /** A place in the stack for one opening of one sheet. */
-export function newLayer() {
+export function newLayer(stack: Stack) {
   const id = ++lastId
   const others = (layers: Layer[]) => layers.filter((layer) => layer.id !== id)
+  const update = (change: (layers: Layer[]) => Layer[]) =>
+    stack.setState(change, true)
 
   return {
     show(render: Layer['render'], urgent = false) {
