@@ -13,7 +13,12 @@
       body {
         height: 100%;
       }
+      /* As on a phone, a larger font setting enlarges text and not spacing. */
+      html {
+        font-size: 16px;
+      }
       body {
+        font-size: medium;
         overflow: hidden;
         background: var(--page);
       }

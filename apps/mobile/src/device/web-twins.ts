@@ -20,5 +20,6 @@ export type WebTwins = [
   Twin<typeof import('./ringer'), typeof import('./ringer.web')>,
   Twin<typeof import('./screen-reader'), typeof import('./screen-reader.web')>,
   Twin<typeof import('./street-map'), typeof import('./street-map.web')>,
+  Twin<typeof import('./text-scale'), typeof import('./text-scale.web')>,
   Twin<typeof import('./token-vault'), typeof import('./token-vault.web')>,
 ]

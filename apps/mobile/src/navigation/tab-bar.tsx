@@ -69,7 +69,7 @@ export function TabBar({
         onLayout={({ nativeEvent: { layout } }) =>
           setPlaces((known) => ({ ...known, [index]: layout }))
         }
-        className="min-h-14 shrink grow items-center justify-center rounded-full px-2"
+        className="min-h-14 shrink grow items-center justify-center rounded-full px-1"
       >
         {tabBarIcon?.({
           focused,
@@ -82,7 +82,7 @@ export function TabBar({
           tone={toneOf(focused)}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
         >
           {title}
         </Text>

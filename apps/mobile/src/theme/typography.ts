@@ -4,6 +4,7 @@ import { BeVietnamPro_700Bold } from '@expo-google-fonts/be-vietnam-pro/700Bold'
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold'
 import { FontDisplay, useFonts } from 'expo-font'
 import { Platform, type TextStyle } from 'react-native'
+import { textScale } from '@/device/text-scale'
 
 const swapped = (uri: number) => ({ uri, display: FontDisplay.SWAP })
 
@@ -40,8 +41,10 @@ const family = (face: keyof typeof faces) =>
 export function typeStyle(
   { variant = 'body', strong, figure }: Typography,
   devanagari: boolean,
+  largestScale?: number | null,
 ): TextStyle {
-  const { size: fontSize, weight: usual } = typeScale[variant]
+  const { size, weight: usual } = typeScale[variant]
+  const fontSize = size * Math.min(textScale, largestScale ?? Infinity)
   const weight = strong && usual === '400' ? '600' : usual
   const lineHeight = Math.round(fontSize * (fontSize > 20 ? 1.3 : 1.45))
 

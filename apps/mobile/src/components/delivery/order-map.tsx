@@ -1,94 +1,23 @@
-import {
-  dropPoint,
-  haversineM,
-  type Order,
-  pickupPoint,
-  type Point,
-} from '@delivery-partner/rules'
-import { useTranslation } from 'react-i18next'
+import { dropPoint, type Order, pickupPoint } from '@delivery-partner/rules'
 import { useColorScheme, View } from 'react-native'
-import Svg, { Line } from 'react-native-svg'
-import { Text } from '@/components/ui'
+import { Card } from '@/components/ui'
 import { StreetMap } from '@/device/street-map'
-import { useColors } from '@/theme'
-import { distanceText } from '@/utils/wording'
 import { Pin } from './pin'
-
-// How far from the centre a pin can stand.
-const REACH = { x: 100, y: 40 }
-
-/** The drop's place on screen, with north up. The pickup stands opposite. */
-function placeOfDrop(pickup: Point, drop: Point) {
-  const east = (drop.lng - pickup.lng) * Math.cos((pickup.lat * Math.PI) / 180)
-  const south = pickup.lat - drop.lat
-  const overshoot = Math.max(
-    Math.abs(east) / REACH.x,
-    Math.abs(south) / REACH.y,
-  )
-  return overshoot
-    ? { x: east / overshoot, y: south / overshoot }
-    : { x: 18, y: 0 }
-}
-
-function TwoPinView({ pickup, drop }: { pickup: Point; drop: Point }) {
-  const { t } = useTranslation()
-  const { edge } = useColors()
-  const { x, y } = placeOfDrop(pickup, drop)
-  const distance = distanceText(haversineM(pickup, drop))
-
-  return (
-    <View
-      role="img"
-      aria-label={t('order.map.label', { distance })}
-      className="h-36 items-center justify-center bg-page"
-    >
-      <Svg width={2 * REACH.x} height={2 * REACH.y}>
-        <Line
-          x1={REACH.x - x}
-          y1={REACH.y - y}
-          x2={REACH.x + x}
-          y2={REACH.y + y}
-          stroke={edge}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeDasharray="1 7"
-        />
-      </Svg>
-      <View
-        className="absolute"
-        style={{ transform: [{ translateX: -x }, { translateY: -y }] }}
-      >
-        <Pin stop="pickup" />
-      </View>
-      <View
-        className="absolute"
-        style={{ transform: [{ translateX: x }, { translateY: y }] }}
-      >
-        <Pin stop="drop" />
-      </View>
-      <View className="absolute inset-x-2 bottom-0.5 flex-row justify-between">
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-          {t('order.map.apart', { distance })}
-        </Text>
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-          {t('order.map.north')}
-        </Text>
-      </View>
-    </View>
-  )
-}
+import { TwoPinView } from './two-pin-view'
 
 export function OrderMap({ order }: { order: Order }) {
   const stops = { pickup: pickupPoint(order), drop: dropPoint(order) }
   return (
-    <View className="overflow-hidden rounded-xl">
-      <StreetMap
-        {...stops}
-        pickupPin={<Pin stop="pickup" />}
-        dropPin={<Pin stop="drop" />}
-        dark={useColorScheme() === 'dark'}
-        fallback={<TwoPinView {...stops} />}
-      />
-    </View>
+    <Card className="p-2">
+      <View className="overflow-hidden rounded-xl">
+        <StreetMap
+          {...stops}
+          pickupPin={<Pin stop="pickup" />}
+          dropPin={<Pin stop="drop" />}
+          dark={useColorScheme() === 'dark'}
+          fallback={<TwoPinView {...stops} />}
+        />
+      </View>
+    </Card>
   )
 }

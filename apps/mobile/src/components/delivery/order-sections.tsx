@@ -13,7 +13,6 @@ import { View } from 'react-native'
 import { Button, Card, DetailRow, Money, Text } from '@/components/ui'
 import { useOutsideApps } from '@/hooks/use-outside-apps'
 import { loadText, phoneText, weightText } from '@/utils/wording'
-import { OrderMap } from './order-map'
 import { Stops } from './stops'
 
 interface SectionProps {
@@ -40,7 +39,6 @@ export function RouteSection({ order }: SectionProps) {
           }
         />
       )}
-      <OrderMap order={order} />
     </Card>
   )
 }

@@ -83,7 +83,7 @@ export function AvailableBalance({ tone = 'ink' }: { tone?: Ink }) {
                       : 'title'
                   }
                   tone={tone}
-                  maxFontSizeMultiplier={1.15}
+                  maxFontSizeMultiplier={1}
                 />
               </Pulse>
               <Icon icon={Info} size={18} tone={tone} />

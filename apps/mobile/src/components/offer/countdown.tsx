@@ -8,10 +8,10 @@ import { useClock } from '@/hooks/use-clock'
 const LAST_CALL_SECONDS = 10
 
 const looks = {
-  calm: { strip: 'bg-accent', bar: 'h-1.5 bg-on-accent', tone: 'onAccent' },
+  calm: { strip: 'bg-accent', bar: 'bg-on-accent', tone: 'onAccent' },
   lastCall: {
     strip: 'bg-danger-solid',
-    bar: 'h-1.5 bg-on-solid',
+    bar: 'bg-on-solid',
     tone: 'onSolid',
   },
 } as const
@@ -28,8 +28,8 @@ export function Countdown({ offer }: { offer: Offer }) {
     looks[seconds > LAST_CALL_SECONDS ? 'calm' : 'lastCall']
 
   return (
-    <View className={strip}>
-      <View className="flex-row items-center gap-2 px-5 py-2">
+    <View className={`gap-1 px-5 py-2 ${strip}`}>
+      <View className="flex-row items-center gap-2">
         <Heading tone={tone} className="flex-1" maxFontSizeMultiplier={1.5}>
           {t('offer.title')}
         </Heading>
@@ -46,7 +46,7 @@ export function Countdown({ offer }: { offer: Offer }) {
         </View>
       </View>
       <View
-        className={bar}
+        className={`h-1.5 rounded-full ${bar}`}
         style={{ width: `${(100 * seconds) / wholeSeconds}%` }}
       />
     </View>

@@ -7,8 +7,9 @@ import {
 } from '@delivery-partner/rules'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Stops } from '@/components/delivery/stops'
+import { TwoPinView } from '@/components/delivery/two-pin-view'
 import { Money, Text } from '@/components/ui'
 import { Fact } from '@/components/ui/fact'
 import { useToday } from '@/hooks/use-clock'
@@ -20,6 +21,9 @@ import {
   payPartsText,
   slotText,
 } from '@/utils/wording'
+
+// From this height there is room for the two pins with nothing pushed out of sight.
+const TALL_SCREEN = 840
 
 function ToPickup({ offer }: { offer: Offer }) {
   const { t } = useTranslation()
@@ -39,6 +43,8 @@ export const OfferDetails = memo(function OfferDetails({
 }) {
   const { t } = useTranslation()
   const today = useToday()
+  const isTall = useWindowDimensions().height >= TALL_SCREEN
+  const [pickup, drop] = [pickupPoint(offer), dropPoint(offer)]
 
   return (
     <>
@@ -68,7 +74,7 @@ export const OfferDetails = memo(function OfferDetails({
         <ToPickup offer={offer} />
         <Fact
           label={t('offer.pickupToDrop')}
-          value={distanceText(haversineM(pickupPoint(offer), dropPoint(offer)))}
+          value={distanceText(haversineM(pickup, drop))}
         />
         <Fact label={t('order.items')} value={loadText(offer)} />
         <Fact
@@ -76,6 +82,8 @@ export const OfferDetails = memo(function OfferDetails({
           value={paymentText(offer)}
         />
       </View>
+
+      {isTall && <TwoPinView pickup={pickup} drop={drop} />}
     </>
   )
 })

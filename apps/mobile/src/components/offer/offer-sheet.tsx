@@ -7,6 +7,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ReasonFields } from '@/components/delivery/reason-fields'
+import { Stops } from '@/components/delivery/stops'
 import { Button, Heading, SelectField, Sheet } from '@/components/ui'
 import { GuardedButton } from '@/components/ui/guarded-button'
 import { useOfferAlarm, useOfferAnswers } from '@/hooks/use-open-offer'
@@ -67,7 +68,11 @@ export function OfferSheet({ offer }: { offer: Offer }) {
     >
       {isRejecting ? (
         <>
-          <Heading className="pt-2">{t('offer.whyReject')}</Heading>
+          <Stops order={offer} variant="small" foldAfterLines={2} />
+          {/* Pushed down, to where a thumb reaches. */}
+          <Heading variant="heading" className="mt-auto">
+            {t('offer.whyReject')}
+          </Heading>
           <ReasonFields
             picker={SelectField}
             state={reason}

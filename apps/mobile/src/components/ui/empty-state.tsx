@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { twMerge } from 'tailwind-merge'
 import { type Action, Button } from './button'
 import { type Glyph, IconTile } from './icon'
 import { Text } from './text'
@@ -8,14 +9,31 @@ export interface EmptyStateProps {
   title: string
   hint?: string
   action?: Action
+  /** Without the icon, for a place with little room. */
+  compact?: boolean
 }
 
-export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  action,
+  compact,
+}: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-4 px-4 py-10">
-      <IconTile icon={icon} size={72} tone="muted" />
+    <View
+      className={twMerge(
+        'grow items-center justify-center gap-4 px-4',
+        !compact && 'py-10',
+      )}
+    >
+      {!compact && <IconTile icon={icon} size={72} tone="muted" />}
       <View role="status" className="gap-1 self-stretch">
-        <Text variant="heading" className="text-center">
+        <Text
+          strong
+          variant={compact ? 'body' : 'heading'}
+          className="text-center"
+        >
           {title}
         </Text>
         {hint ? (

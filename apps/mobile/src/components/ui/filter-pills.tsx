@@ -16,7 +16,7 @@ function Pill({ label, chosen, onPress }: PillProps) {
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
-      className="grow justify-center rounded-full"
+      className="grow justify-center rounded-full py-1"
     >
       <View
         className={twMerge(

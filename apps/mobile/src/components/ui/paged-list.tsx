@@ -19,7 +19,6 @@ interface PagedListProps<Item> {
   empty: EmptyStateProps
   /** Scrolls with the list, and stays in every state. */
   header?: ReactNode
-  skeleton?: ReactNode
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -27,7 +26,6 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
-  skeleton,
 }: PagedListProps<Item>) {
   const { t } = useTranslation()
   const paddingBottom = use(BottomClearance)
@@ -85,7 +83,7 @@ export function PagedList<Item extends { id: string }>({
           {data ? (
             <EmptyState {...empty} />
           ) : (
-            <NoDataYet query={query} skeleton={skeleton} />
+            <NoDataYet query={query} compact={empty.compact} />
           )}
         </View>
       }

@@ -30,13 +30,18 @@ interface NoDataYetProps {
   skeleton?: ReactNode
 }
 
-export function NoDataYet({ query, skeleton }: NoDataYetProps) {
+export function NoDataYet({
+  query,
+  skeleton,
+  compact,
+}: NoDataYetProps & { compact?: boolean }) {
   const { t } = useTranslation()
   const trouble = troubleOf(query)
   if (!trouble) return <Loading>{skeleton}</Loading>
 
   return (
     <EmptyState
+      compact={compact}
       icon={trouble.icon}
       title={trouble.text}
       hint={trouble.offline ? t('common.checkSignal') : undefined}

@@ -41,7 +41,14 @@ export function Text({
   return (
     <NativeText
       className={twMerge(text({ tone }), className)}
-      style={[typeStyle({ variant, strong, figure }, hindi), style]}
+      style={[
+        typeStyle(
+          { variant, strong, figure },
+          hindi,
+          props.maxFontSizeMultiplier,
+        ),
+        style,
+      ]}
       {...props}
     />
   )

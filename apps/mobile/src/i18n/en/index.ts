@@ -21,11 +21,23 @@ import signIn from './sign-in.json'
 
 const wordsOf = <Key extends string, Rule, Words>(
   rules: Record<Key, Rule>,
-  pick: (rule: Rule) => Words,
+  pick: (rule: Rule, key: string) => Words,
 ) =>
   Object.fromEntries(
-    Object.entries<Rule>(rules).map(([key, rule]) => [key, pick(rule)]),
+    Object.entries<Rule>(rules).map(([key, rule]) => [key, pick(rule, key)]),
   ) as Record<Key, Words>
+
+const asSentence = (words: string) =>
+  words.replace(/^./, (first) => first.toUpperCase())
+
+// Shown exactly as the API words them.
+const FIXED_PHRASES = [
+  'offer_expired',
+  'order_taken',
+  'order_cancelled',
+  'order_locked',
+  'minimum_payout',
+]
 
 export const en = {
   bank,
@@ -42,11 +54,13 @@ export const en = {
   profile,
   settings,
   signIn,
-  causes: inputCauses,
+  causes: wordsOf(inputCauses, asSentence),
   documents: wordsOf(documentRules, ({ name }) => name),
   notices: wordsOf(
     notices,
     ({ title, body }): Record<'title' | 'body', string> => ({ title, body }),
   ),
-  refusals: wordsOf(refusals, ([, message]) => message),
+  refusals: wordsOf(refusals, ([, message], code) =>
+    FIXED_PHRASES.includes(code) ? message : asSentence(message),
+  ),
 }

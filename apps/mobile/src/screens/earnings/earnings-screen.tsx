@@ -103,6 +103,7 @@ export function EarningsScreen() {
           <TransactionCard transaction={transaction} />
         )}
         empty={{
+          compact: true,
           icon: ReceiptText,
           title: t('earnings.empty'),
           hint: t('earnings.emptyHint'),

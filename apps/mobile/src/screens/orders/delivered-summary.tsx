@@ -22,7 +22,7 @@ export function DeliveredSummary({
       onBack={null}
       footer={<GuardedButton label={t('common.done')} onPress={onDone} />}
     >
-      <View className="flex-row items-center justify-center gap-3 pb-1">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-3 pb-1">
         <IconTile icon={Check} size={48} tone="success" />
         <Heading variant="title" className="shrink">
           {t('order.statuses.delivered')}

@@ -2,6 +2,7 @@ import { isActive } from '@delivery-partner/rules'
 import { useTranslation } from 'react-i18next'
 import { HelpButton } from '@/components/delivery/help'
 import { NextStep } from '@/components/delivery/next-step'
+import { OrderMap } from '@/components/delivery/order-map'
 import {
   CustomerSection,
   ItemsSection,
@@ -34,6 +35,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
             <OrderSummary order={order} />
             <RouteSection order={order} />
             <CustomerSection order={order} />
+            <OrderMap order={order} />
             <ItemsSection order={order} />
             <PaySection order={order} />
             <OrderSteps order={order} />
