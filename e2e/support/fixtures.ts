@@ -4,8 +4,10 @@ import { join } from 'node:path'
 import { test as base, expect } from '@playwright/test'
 import { webApp } from '../../apps/server/src/demo/web-app'
 import { webAppFolder } from '../../apps/server/src/paths'
+import { moneyAt } from '../../apps/server/testing/back-office'
 import { startTestServer } from '../../apps/server/testing/test-server'
 import { appOn } from './app'
+import { signalOn } from './signal'
 
 export { expect }
 
@@ -20,7 +22,7 @@ export const test = base.extend({
         { DATA_DIR, SUPPORT_PHONE: '1800 000 0000' },
         { extraRoutes: webApp(webAppFolder) },
       )
-      await use(server)
+      await use(Object.assign(server, moneyAt(server)))
       await server.stop()
       await rm(DATA_DIR, { recursive: true })
     },
@@ -33,4 +35,6 @@ export const test = base.extend({
     await use(appOn(page, server))
     expect(errors).toEqual([])
   },
+
+  signal: async ({ page }, use) => use(await signalOn(page)),
 })

@@ -1,4 +1,5 @@
 import { activeStatuses, documentTypes } from '@delivery-partner/rules'
+import { shopSteps } from '@delivery-partner/rules/ops'
 import { callerAt, openStream } from './callers'
 import {
   documentForm,
@@ -79,6 +80,8 @@ export function networkAt(server) {
       ...changes,
     })
 
+  const read = ({ id }) => ops.ok(`GET /ops/orders/${id}`)
+
   /** A new order, taken by an online partner as far as `status`. */
   async function orderAt(status, partner, changes) {
     const { id, deliveryOtp } = await offerTo(partner, changes)
@@ -89,13 +92,13 @@ export function networkAt(server) {
           code: deliveryOtp,
           cashCollected: true,
         })
-      else if (step === 'packing' || step === 'ready_for_pickup')
+      else if (shopSteps.includes(step))
         await ops.ok(`POST /ops/orders/${id}/status`, { status: step })
       else
         await partner.ok(`POST /orders/${id}/status`, { status: step, ...shop })
       if (step === status) break
     }
-    return ops.ok(`GET /ops/orders/${id}`)
+    return read({ id })
   }
 
   return {
@@ -108,5 +111,16 @@ export function networkAt(server) {
     createOrder,
     offerTo,
     orderAt,
+    read,
+    statusOf: async (order) => (await read(order)).status,
+    cancel: ({ id }, more) =>
+      ops.ok(`POST /ops/orders/${id}/cancel`, {
+        reason: 'Out of stock',
+        ...more,
+      }),
+    async pack({ id }) {
+      for (const status of shopSteps)
+        await ops.ok(`POST /ops/orders/${id}/status`, { status })
+    },
   }
 }

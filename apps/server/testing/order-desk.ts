@@ -13,12 +13,6 @@ import { useServer } from './use-server'
  */
 export async function useOrderDesk(variables) {
   const server = await useServer(variables)
-  const read = ({ id }) => server.ops.ok(`GET /ops/orders/${id}`)
-  const cancel = ({ id }, more) =>
-    server.ops.ok(`POST /ops/orders/${id}/cancel`, {
-      reason: 'Out of stock',
-      ...more,
-    })
 
   afterEach(async () => {
     const { db } = server.platform.database
@@ -27,7 +21,7 @@ export async function useOrderDesk(variables) {
       .select({ id: orders.id })
       .from(orders)
       .where(notInArray(orders.status, ['delivered', 'cancelled']))
-    for (const order of open) await cancel(order)
+    for (const order of open) await server.cancel(order)
     const logged = server.logLines.splice(0)
     expect(logged.filter(({ level }) => level >= levels.values.error)).toEqual(
       [],
@@ -35,9 +29,6 @@ export async function useOrderDesk(variables) {
   })
 
   return Object.assign(server, {
-    read,
-    cancel,
-    statusOf: async (order) => (await read(order)).status,
     timeIn: (ms) => new Date(server.now() + ms).toISOString(),
     onlinePartners: (count, point) =>
       atOnce(count, () => server.onlinePartner(point)),
@@ -80,9 +71,6 @@ export async function sentSoFar({ socket, frames }, type) {
   await once(socket, 'pong')
   return frames.filter((frame) => frame.type === type).map(({ data }) => data)
 }
-
-export const wrongCodeFor = ({ deliveryOtp }) =>
-  deliveryOtp === '0000' ? '1111' : '0000'
 
 /** "ok", or the code of the refusal. */
 export const outcomeOf = ({ status, body }) =>

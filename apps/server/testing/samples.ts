@@ -80,3 +80,6 @@ export const sampleOrder = (changes = {}, now = Date.now()) => ({
   tipPaise: 1000,
   ...changes,
 })
+
+export const wrongCodeFor = ({ deliveryOtp }) =>
+  deliveryOtp === '0000' ? '1111' : '0000'

@@ -1,10 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest'
-import {
-  keyed,
-  outcomeOf,
-  useOrderDesk,
-  wrongCodeFor,
-} from '../../testing/order-desk'
+import { keyed, outcomeOf, useOrderDesk } from '../../testing/order-desk'
+import { wrongCodeFor } from '../../testing/samples'
 import { newPhone } from '../../testing/network'
 import { startSmsGateway } from '../../testing/sms-gateway'
 import { handoverMessages } from './tables'

@@ -1,11 +1,7 @@
 import { expect, test } from 'vitest'
 import { atOnce } from '../../testing/back-office'
-import {
-  keyed,
-  outcomeOf,
-  useOrderDesk,
-  wrongCodeFor,
-} from '../../testing/order-desk'
+import { keyed, outcomeOf, useOrderDesk } from '../../testing/order-desk'
+import { wrongCodeFor } from '../../testing/samples'
 
 const server = await useOrderDesk()
 const often = { repeats: 4 }

@@ -1,7 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@delivery-partner/rules'
 import { describe, expect, test } from 'vitest'
 import { atOnce } from '../../testing/back-office'
-import { reject, useOrderDesk, wrongCodeFor } from '../../testing/order-desk'
+import { reject, useOrderDesk } from '../../testing/order-desk'
+import { wrongCodeFor } from '../../testing/samples'
 
 const server = await useOrderDesk()
 const { ops, timeIn } = server
