@@ -1,3 +1,3 @@
-import { exportWebApp } from './web-export.js'
+import { exportWebApp } from './app-export.js'
 
 await exportWebApp()

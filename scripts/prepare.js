@@ -4,7 +4,7 @@ import { realpathSync } from 'node:fs'
 import { installIfStale } from './install.js'
 import { inProject } from './project.js'
 import { bundleServer } from './server-bundle.js'
-import { exportWebApp } from './web-export.js'
+import { exportWebApp } from './app-export.js'
 
 const { npm_command, npm_config_global, npm_config_local_prefix } = process.env
 

@@ -1,5 +1,5 @@
 import { installIfStale } from './install.js'
-import { exportWebApp } from './web-export.js'
+import { exportWebApp } from './app-export.js'
 
 await installIfStale()
 await exportWebApp()

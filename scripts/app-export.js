@@ -8,15 +8,15 @@ import { ALL_TO_STDERR, inProject, runNode } from './project.js'
 const APP = 'apps/mobile'
 const folder = `${APP}/dist`
 
-async function runExpo(cacheName) {
+async function runExpo(cacheName, serverUrl, flags) {
   // Metro caches code with the settings already written into it, and keeps
   // that cache in the temporary folder, so each set of settings gets its own.
-  const cache = inProject('node_modules/.cache/web-export', cacheName)
+  const cache = inProject('node_modules/.cache/app-export', cacheName)
   mkdirSync(cache, { recursive: true })
   const expo = createRequire(inProject(APP, 'package.json')).resolve(
     'expo/bin/cli',
   )
-  await runNode([expo, 'export', '--platform', 'web'], {
+  await runNode([expo, 'export', ...flags], {
     cwd: inProject(APP),
     stdio: ALL_TO_STDERR,
     env: {
@@ -26,8 +26,7 @@ async function runExpo(cacheName) {
       NODE_ENV: 'production',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      // Blank outranks a .env file, and has the page call its own origin.
-      EXPO_PUBLIC_API_URL: '',
+      EXPO_PUBLIC_API_URL: serverUrl,
     },
   })
 }
@@ -50,9 +49,23 @@ export function exportWebApp() {
 
   return buildIfChanged({ folder, sources, settings }, async () => {
     console.error('Building the app for the browser…')
-    await runExpo(fingerprint(envFiles, settings))
+    // A blank address outranks a .env file, and has the page call its own origin.
+    await runExpo(fingerprint(envFiles, settings), '', ['--platform', 'web'])
     for (const file of filesIn(folder))
       if (/\.(js|css|ttf)$/.test(file))
         writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)))
   })
+}
+
+/** Bundles for checking, not for shipping: they name no real server. */
+export async function exportPhoneApps(platforms) {
+  const output = '.expo/phone-export'
+  // Hermes ships no compiler for Linux on Arm.
+  const hasCompiler = process.platform !== 'linux' || process.arch === 'x64'
+  await runExpo('phones', 'https://example.com', [
+    ...platforms.flatMap((platform) => ['--platform', platform]),
+    ...['--output-dir', output],
+    ...(hasCompiler ? [] : ['--no-bytecode']),
+  ])
+  return `${APP}/${output}`
 }
