@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs'
 import utc from 'dayjs/plugin/utc.js'
+import { DAY } from './limits'
 
 dayjs.extend(utc)
 
@@ -34,12 +35,16 @@ export function periodStartDate(period: Exclude<Period, 'all'>, now: Time) {
   return today.subtract(daysIn[period], 'day').format('YYYY-MM-DD')
 }
 
-const hourOf = (clock: Dayjs) => clock.format(clock.minute() ? 'h:mm' : 'h')
+const hourOf = (clock: Dayjs) =>
+  clock.minute() ? clock.format('h:mm') : clock.hour() % 12 || 12
+
+const halfDayOf = (clock: Dayjs) => Math.floor(clock.valueOf() / (DAY / 2))
+
+const amOrPm = (clock: Dayjs) => (clock.hour() < 12 ? ' am' : ' pm')
 
 /** A slot's hours as people say them: "6–7 pm", "11:30 am–1 pm". */
 export function slotHours(slotStart: Time, slotEnd: Time) {
   const [start, end] = [istClock(slotStart), istClock(slotEnd)]
-  const sameHalfDay = start.format('YYYYMMDDa') === end.format('YYYYMMDDa')
-  const startHalf = sameHalfDay ? '' : start.format(' a')
-  return `${hourOf(start)}${startHalf}–${hourOf(end)}${end.format(' a')}`
+  const startHalf = halfDayOf(start) === halfDayOf(end) ? '' : amOrPm(start)
+  return `${hourOf(start)}${startHalf}–${hourOf(end)}${amOrPm(end)}`
 }

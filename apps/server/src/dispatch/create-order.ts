@@ -3,16 +3,15 @@ import type { NewOrder, OpsOrder } from '@delivery-partner/rules/ops'
 import { readOpsOrder } from '../orders/ops-view'
 import { lockOrder } from '../orders/orders'
 import { undelivered } from '../orders/partner-view'
-import { UNIQUE_ORDER_CODE } from '../orders/tables'
 import { randomText } from '../platform/cipher'
 import { shifted } from '../platform/clock'
 import type { Work } from '../platform/context'
 import { newId } from '../platform/database/columns'
-import { rootCause } from '../platform/plain-error'
 import { Refusal } from '../platform/refusal'
 import { advance, SECOND_LOOK_MS } from './dispatcher'
 import { makeOffers } from './make-offers'
-import { storeAndOffer } from './store-and-offer'
+import type { Offering } from './offer-statement'
+import { isCodeInUse, storeAndOffer } from './store-and-offer'
 
 // No 0, 1, I, L, O or U, so that a code can be read out at a counter.
 export const readableCode = (length: number) =>
@@ -36,7 +35,9 @@ function draftOrder(
   }))
   const offerAt = given.offerAt ?? null
   const isForLater = offerAt !== null && offerAt > now
+  // Node 20 is many times slower at extending an object that starts with a spread.
   return {
+    isForLater,
     ...given,
     id,
     code,
@@ -45,7 +46,6 @@ function draftOrder(
     round: 1,
     createdAt: now,
     items,
-    itemsJson: JSON.stringify(items),
     itemCount: sum(items.map((item) => item.quantity)),
     totalWeightGrams: sum(
       items.map((item) => item.quantity * item.weightGrams),
@@ -53,7 +53,6 @@ function draftOrder(
     partnerIds: given.partnerIds ?? null,
     skippedPartnerId,
     offerAt,
-    isForLater,
     wakeAt: isForLater ? offerAt : shifted(now, SECOND_LOOK_MS),
     deliveryOtp,
     handoverCode: cipher.seal(deliveryOtp),
@@ -64,23 +63,24 @@ const store = (
   work: Work,
   draft: ReturnType<typeof draftOrder>,
   askNow: string[] | null,
+  offering = storeAndOffer.one,
 ) =>
-  makeOffers(work, storeAndOffer, draft, askNow).catch((error: unknown) => {
-    throw rootCause(error).constraint === UNIQUE_ORDER_CODE
-      ? new Refusal('order_code_in_use')
-      : error
+  makeOffers(work, offering, draft, askNow).catch((error: unknown) => {
+    throw isCodeInUse(error) ? new Refusal('order_code_in_use') : error
   })
 
 /** Safe outside a transaction: the order and its offers are one statement. */
 export async function createOrder(
   work: Work,
   given: NewOrder,
+  offering?: Offering,
 ): Promise<OpsOrder> {
   const draft = draftOrder(work, given, null)
   const { made, lostTheNearest } = await store(
     work,
     draft,
     draft.isForLater ? [] : draft.partnerIds,
+    offering,
   )
   if (lostTheNearest)
     await work.inTransaction(async (inner) =>
@@ -93,9 +93,9 @@ export async function createOrder(
   // The usual case is answered from what was just written, with no second query.
   const blank = { reason: null, text: null, lat: null, lng: null }
   return {
+    status: 'offered',
     ...draft,
     ...undelivered,
-    status: 'offered',
     offeredAt: first.offeredAt,
     offerExpiresAt: first.offerExpiresAt,
     problem: null,
@@ -103,12 +103,12 @@ export async function createOrder(
     stars: null,
     redispatchedAs: null,
     needsAttention: [],
-    offers: made.map((offer) => ({ ...offer, ...blank, status: 'open' })),
+    offers: made.map((offer) => ({ status: 'open', ...offer, ...blank })),
     events: made.map((offer) => ({
-      ...offer,
-      ...blank,
       status: 'offered',
       at: work.now,
+      ...offer,
+      ...blank,
     })),
   }
 }

@@ -24,7 +24,7 @@ export const SECOND_LOOK_MS = SECOND
 
 const WAITING_ORDERS_AT_ONCE = 50
 
-const offerStored = offerStatement('offer_stored')
+const offerStored = offerStatement('offer_stored').one
 
 async function askNext(work: Work, order: OrderRow) {
   for (;;) {

@@ -17,9 +17,13 @@ type Terms = Record<
 
 const KM_PER_DEGREE = sql.raw(String((EARTH_RADIUS_M / 1000) * (Math.PI / 180)))
 
-const holdsOffer = (statuses: readonly string[]) => sql`exists (
-  select from offers held
-  where held.partner_id = partners.id and ${isOneOf(sql`held.status`, statuses)})`
+// `offset 0` keeps it one index look-up for each partner. A join would keep the
+// plan that it was given while the table was still small, and read every offer.
+const hasOffer = (which: SQLWrapper) => sql`exists (
+  select from offers own where own.partner_id = partners.id and ${which} offset 0)`
+
+const holdsOffer = (statuses: readonly string[]) =>
+  hasOffer(isOneOf(sql`own.status`, statuses))
 
 const wasHeardLately = (now: Now) =>
   sql`presence.heard_at >= ${now}::timestamptz - interval '60 seconds'`
@@ -37,9 +41,8 @@ export const hindrancesAt = (now: Now) => ({
 })
 
 export const isYetToBeAsked = (order: Terms) => sql`
-  partners.id is distinct from ${order.skippedPartnerId} and not exists (
-    select from offers asked
-    where asked.order_id = ${order.id} and asked.partner_id = partners.id and asked.round = ${order.round})`
+  partners.id is distinct from ${order.skippedPartnerId}
+  and not ${hasOffer(sql`own.order_id = ${order.id} and own.round = ${order.round}`)}`
 
 /**
  * Null without a ping in the last two minutes. It treats the map as flat,

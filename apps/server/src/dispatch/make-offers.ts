@@ -12,12 +12,12 @@ import type { OrderRow } from '../orders/tables'
 import { shifted } from '../platform/clock'
 import type { Work } from '../platform/context'
 import { newId } from '../platform/database/columns'
-import type { OfferStatement } from './offer-statement'
+import type { Offering } from './offer-statement'
 
 type Offerable = Omit<Offer, 'orderId' | 'offeredAt' | 'offerExpiresAt'> &
   Pick<OrderRow, 'round' | 'skippedPartnerId'>
 
-const noticeOf = (order: Offerable) =>
+export const noticeOf = (order: Offerable) =>
   wordNotice('offer_made', {
     amount: formatRupees(totalPay(order)),
     slot: `${istClock(order.slotStart).format('D MMM')}, ${slotHours(order.slotStart, order.slotEnd)}`,
@@ -28,32 +28,32 @@ const noticeOf = (order: Offerable) =>
 /** Offers an order to those of `askNow` who can take it, or if null to the nearest. */
 export async function makeOffers(
   work: Work,
-  statement: OfferStatement,
+  offering: Offering,
   order: Offerable,
   askNow: string[] | null,
 ) {
   const { db, now, settings } = work
   const offerExpiresAt = shifted(now, settings.OFFER_SECONDS * SECOND)
   const notice = noticeOf(order)
-  const choices = await statement[askNow ? 'named' : 'nearest'](db, {
+  const times = { offeredAt: now, offerExpiresAt }
+  const choices = await offering(db, {
+    askNow,
+    offerIds: askNow?.map(newId) ?? [newId()],
+    radiusKm: settings.OFFER_RADIUS_KM,
     ...order,
     ...notice,
-    params: JSON.stringify(notice.params),
-    now,
-    offerExpiresAt,
-    askNow,
-    offerIds: Array.from({ length: askNow?.length ?? 1 }, newId),
-    radiusKm: settings.OFFER_RADIUS_KM,
+    ...times,
   })
 
-  const made = choices.flatMap(({ id, partnerId }) =>
-    id
-      ? { id, partnerId, orderId: order.id, offeredAt: now, offerExpiresAt }
-      : [],
+  const made = choices.flatMap(({ id, partnerId, isMade }) =>
+    isMade ? { id, partnerId, orderId: order.id, ...times } : [],
   )
-  for (const offer of made) {
-    const { id, partnerId } = offer
-    work.tell(partnerId, 'offer', offerSchema.parse({ ...order, ...offer }))
+  for (const { id, partnerId, orderId } of made) {
+    work.tell(
+      partnerId,
+      'offer',
+      offerSchema.parse({ orderId, ...order, ...times, id }),
+    )
     work.tell(partnerId, 'notification', {
       id,
       partnerId,

@@ -3,38 +3,76 @@ import type { Db } from '../platform/database/database'
 import { parameter, prepared } from '../platform/database/prepared'
 import { isEligibleAt, isYetToBeAsked, kmToPickup } from './eligibility'
 
+/** What the statement is `given` of each order, with its SQL type. */
+const askTypes = {
+  id: 'uuid',
+  round: 'int',
+  skippedPartnerId: 'uuid',
+  pickupLat: 'float8',
+  pickupLng: 'float8',
+  askNow: 'uuid[]',
+  offerIds: 'uuid[]',
+  offeredAt: 'timestamptz',
+  offerExpiresAt: 'timestamptz',
+  kind: 'text',
+  messageKey: 'text',
+  title: 'text',
+  body: 'text',
+  params: 'jsonb',
+}
+
+export type Ask = Record<keyof typeof askTypes, unknown> & {
+  /** Null for the nearest. */
+  askNow: string[] | null
+  offerIds: string[]
+  radiusKm: number
+}
+
+interface Choice {
+  id: string
+  partnerId: string
+  /** False where another order got to the partner first. */
+  isMade: boolean
+}
+
+export type Offering = (db: Db, ask: Ask) => Promise<Choice[]>
+
 const now = parameter('now', 'timestamptz')
 const order = {
-  id: parameter('id', 'uuid'),
-  round: parameter('round', 'int'),
-  skippedPartnerId: parameter('skippedPartnerId', 'uuid'),
-  pickupLat: parameter('pickupLat', 'float8'),
-  pickupLng: parameter('pickupLng', 'float8'),
+  id: sql`given.id`,
+  round: sql`given.round`,
+  skippedPartnerId: sql`given."skippedPartnerId"`,
+  pickupLat: sql`given."pickupLat"`,
+  pickupLng: sql`given."pickupLng"`,
 }
-const canBeAsked = sql`${isEligibleAt(now)} and ${isYetToBeAsked(order)}`
 
 // The lock makes an offer and going offline happen one after the other.
 const named = sql`
-  select partners.id from partners join presence on presence.partner_id = partners.id
-  where partners.id = any(${parameter('askNow', 'uuid[]')}) and ${canBeAsked}
-  order by partners.id for no key update of partners`
+  select given.*, partner_id, offer_id
+  from given cross join unnest("askNow", "offerIds") as wanted (partner_id, offer_id)
+  join (
+    select partners.id from partners join presence on presence.partner_id = partners.id
+    where partners.id = any(array(select unnest("askNow") from given)) and ${isEligibleAt(now)}
+    order by partners.id for no key update of partners
+  ) partners on partners.id = partner_id
+  where ${isYetToBeAsked(order)}`
 
 // Sorted first, so that only the front of the queue is checked. Orders that
 // arrive together skip past each other's choice instead of fighting over it.
 const nearest = sql`
-  select partners.id
-  from (select partner_id, heard_at, ${kmToPickup(order, now)} as km from presence order by km) presence
-  join partners on partners.id = presence.partner_id
-  where (km > ${parameter('radiusKm', 'float8')}) is not true and ${canBeAsked}
-  order by km limit 1 for no key update of partners skip locked`
+  select given.*, partner_id, "offerIds"[1] as offer_id
+  from (select * from given limit 1) given cross join lateral (
+    select partner_id
+    from (select partner_id, heard_at, ${kmToPickup(order, now)} as km from presence order by km) presence
+    join partners on partners.id = presence.partner_id
+    where (km > ${parameter('radiusKm', 'float8')}) is not true and ${isEligibleAt(now)} and ${isYetToBeAsked(order)}
+    order by km limit 1 for no key update of partners skip locked
+  ) first_in_line`
 
-const makeOffers = (choose: SQL, alsoWrite?: SQL) => sql`
-  with chosen as (${choose}),
+const writeOffers = sql`
   made as (
     insert into offers (partner_id, id, order_id, round, status, offered_at, offer_expires_at)
-    select id, (${parameter('offerIds', 'uuid[]')})[row_number() over ()],
-      ${order.id}, ${order.round}, 'open', ${now}, ${parameter('offerExpiresAt', 'timestamptz')}
-    from chosen
+    select partner_id, offer_id, id, round, 'open', "offeredAt", "offerExpiresAt" from chosen
     on conflict do nothing
     returning *
   ),
@@ -44,32 +82,54 @@ const makeOffers = (choose: SQL, alsoWrite?: SQL) => sql`
   ),
   noted as (
     insert into notifications (id, partner_id, ref_id, created_at, kind, message_key, title, body, params)
-    select id, partner_id, order_id, offered_at, ${parameter('kind', 'text')},
-      ${parameter('messageKey', 'text')}, ${parameter('title', 'text')},
-      ${parameter('body', 'text')}, ${parameter('params', 'text')}::jsonb
-    from made
-  )${alsoWrite && sql`, ${alsoWrite}`}
-  select chosen.id as "partnerId", made.id from chosen left join made on made.partner_id = chosen.id`
+    select made.id, partner_id, order_id, offered_at, kind, "messageKey", title, body, params
+    from made join given on given.id = order_id
+  )`
 
-/** `id` is null where another order got to the partner first. */
-interface Choice {
-  partnerId: string
-  id: string | null
+interface Extension {
+  /** More fields of each ask. */
+  types: Record<string, string>
+  /** More `WITH` parts, which can read what was `given` and the offers `made`. */
+  write: SQL
 }
 
-/**
- * One statement that chooses partners and writes each one's offer, event and
- * notification. `alsoWrite` adds `WITH` parts, which can read the offers `made`.
- */
-export function offerStatement(name: string, alsoWrite?: (db: Db) => SQL) {
-  const choosing = (way: string, choose: SQL) =>
-    prepared<object, Choice>(`${name}_${way}`, (db) =>
-      makeOffers(choose, alsoWrite?.(db)),
-    )
-  return {
-    named: choosing('named', named),
-    nearest: choosing('nearest', nearest),
+/** One statement that chooses partners and writes each one's offer, event and notification. */
+export function offerStatement(name: string, more?: Extension) {
+  const fields = Object.entries({ ...more?.types, ...askTypes })
+  const columns = fields.map(([field, type]) => `"${field}" ${type}`).join()
+
+  function rowOf(ask: Record<string, unknown>) {
+    const row: typeof ask = {}
+    for (const [field] of fields) {
+      const value = ask[field]
+      row[field] = Buffer.isBuffer(value)
+        ? `\\x${value.toString('hex')}`
+        : value
+    }
+    return row
   }
-}
 
-export type OfferStatement = ReturnType<typeof offerStatement>
+  function choosing(way: string, choose: SQL) {
+    const run = prepared<object, Choice>(
+      `${name}_${way}`,
+      () => sql`
+        with given as (
+          select * from json_to_recordset(${parameter('asks', 'text')}::json) as ask (${sql.raw(columns)})
+        ), chosen as (${choose}), ${writeOffers}${more && sql`, ${more.write}`}
+        select offer_id as id, partner_id as "partnerId", offer_id in (select id from made) as "isMade"
+        from chosen order by offer_id`,
+    )
+    return (db: Db, asks: Ask[]) =>
+      run(db, {
+        asks: JSON.stringify(asks.map(rowOf)),
+        now: asks[0]?.offeredAt,
+        radiusKm: asks[0]?.radiusKm,
+      })
+  }
+
+  const toNamed = choosing('named', named)
+  const toNearest = choosing('nearest', nearest)
+  const one: Offering = (db, ask) =>
+    (ask.askNow ? toNamed : toNearest)(db, [ask])
+  return { one, toNamed }
+}

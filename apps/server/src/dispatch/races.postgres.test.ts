@@ -216,3 +216,26 @@ test('every kind of write at once, on shared orders, never deadlocks', async () 
     }
   }
 })
+
+test('of orders that arrive together, only those with a code in use are refused', async () => {
+  const partners = crowd.slice(0, 12)
+  const replies = await Promise.all(
+    partners.map(({ id }, place) =>
+      server.ops.send(
+        'POST /ops/orders',
+        sampleOrder(
+          { code: `TOGETHER-${place % 10}`, partnerIds: [id] },
+          server.now(),
+        ),
+      ),
+    ),
+  )
+
+  expect(replies.map(outcomeOf).filter((outcome) => outcome !== 'ok')).toEqual([
+    'order_code_in_use',
+    'order_code_in_use',
+  ])
+  expect(await Promise.all(partners.map(offeredTo))).toEqual(
+    replies.map(({ body }) => body.id ?? null),
+  )
+})

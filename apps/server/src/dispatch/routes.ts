@@ -15,9 +15,11 @@ import { acceptOffer, rejectOffer } from './answers'
 import { createOrder } from './create-order'
 import { offerAgain } from './offer-again'
 import { listOpenOffers } from './offers'
+import { storingTogether } from './store-and-offer'
 
 export function dispatchRoutes(router: Router) {
   const { partner, operations, platform } = router
+  const together = storingTogether(platform.database.db)
 
   partner.read(
     'GET /offer',
@@ -50,7 +52,7 @@ export function dispatchRoutes(router: Router) {
       body: newOrderRequest,
       reply: opsOrderSchema,
       withoutKey: ({ body }) =>
-        platform.perform((work) => createOrder(work, body)),
+        platform.perform((work) => createOrder(work, body, together)),
     },
     (work, { body }) => createOrder(work, body),
   )

@@ -60,5 +60,8 @@ export const sameSecret = (given: string, expected: string) =>
     hash('sha256', expected, 'buffer'),
   )
 
-export const randomText = (length: number, alphabet = '0123456789') =>
-  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('')
+export function randomText(length: number, alphabet = '0123456789') {
+  let text = ''
+  while (text.length < length) text += alphabet[randomInt(alphabet.length)]
+  return text
+}

@@ -54,12 +54,12 @@ export async function openPlatform(
     const steps: Parameters<Work['afterCommit']>[0][] = []
     const result = await commit((db) => {
       const work: Work = {
-        ...context(db),
         tell: (...frame) => frames.push(frame),
         afterCommit: (step) => steps.push(step),
         inTransaction: (more) =>
           db === database.db ? platform.transact(more) : more(work),
         movedMoney: false,
+        ...context(db),
       }
       return write(work)
     })

@@ -4,6 +4,7 @@ import type { Platform } from '../platform/context'
 import type { Session } from '../platform/stream/phone-socket'
 
 const LIFE_MS = { access: HOUR, refresh: 90 * DAY }
+const TOKENS_REMEMBERED = 20_000
 
 interface Claims {
   use: keyof typeof LIFE_MS
@@ -24,6 +25,7 @@ export function createTokens({
     key,
     algorithms: ['HS256'],
     ignoreExpiration: true,
+    cache: TOKENS_REMEMBERED,
   })
 
   return {

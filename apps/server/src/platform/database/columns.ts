@@ -1,10 +1,14 @@
+import { randomInt } from 'node:crypto'
 import { type SQLWrapper, sql } from 'drizzle-orm'
 import { bigint, customType, uuid } from 'drizzle-orm/pg-core'
-import { v7 } from 'uuid'
+import { V7Generator } from 'uuidv7'
 import type { Instant } from '../clock'
 
+// `randomInt` draws on a pool, where the default asks the system each time.
+const ids = new V7Generator({ nextUint32: () => randomInt(2 ** 32) })
+
 /** Ids rise with time, so "newest first" and paging need no other column. */
-export const newId = () => v7()
+export const newId = () => ids.generate().toString()
 
 export const idColumn = () => uuid().primaryKey().$defaultFn(newId)
 

@@ -5,14 +5,11 @@ import Fastify, {
   type FastifyReply,
   LogController,
 } from 'fastify'
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod'
 import type { Platform } from '../context'
 import { Refusal } from '../refusal'
 import { LARGEST_BODY_BYTES, readJsonBodies } from './bodies'
 import { answerFailure, answerUnreadable } from './failures'
+import { applySchemas } from './schemas'
 import { stopOnceAnswered } from './stopping'
 import { trustProxyOption } from './trust-proxy'
 import { UpgradesOnlyToWebSocket } from './websocket-only'
@@ -46,14 +43,13 @@ export function createHttp({ log, clock, settings }: Platform) {
     frameworkErrors: (error, request, reply) =>
       answerFailure(error, request, stamp(reply)),
   })
-  app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler(serializerCompiler)
   app.setErrorHandler(answerFailure)
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found')
   })
 
   readJsonBodies(app)
+  applySchemas(app)
   stopOnceAnswered(app)
 
   app.addHook('onSend', (_, reply, payload, done) => {

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream'
 import { streamCloseCodes } from '@delivery-partner/rules'
 import { WebSocket } from 'ws'
 
@@ -12,6 +13,7 @@ export interface Session {
 
 // State lives on the socket, not in closures, to keep an idle phone cheap.
 export class PhoneSocket extends WebSocket {
+  connection: Duplex | null = null
   session: Session | null = null
   isSubscribed = false
   owesPong = false
@@ -24,8 +26,11 @@ export class PhoneSocket extends WebSocket {
 
   /** A phone that stops reading is dropped; it refetches when it is back. */
   deliver(frame: string) {
-    if (this.bufferedAmount > MOST_UNSENT_BYTES) this.terminate()
-    else this.send(frame)
+    if (this.bufferedAmount > MOST_UNSENT_BYTES) return this.terminate()
+    // The frames of one commit leave in one packet.
+    this.connection?.cork()
+    this.send(frame)
+    process.nextTick(() => this.connection?.uncork())
   }
 
   /** Every WebSocket client answers a ping by itself, unless its link is dead. */

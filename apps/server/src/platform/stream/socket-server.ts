@@ -91,14 +91,15 @@ export function serveStream(
   const onError = () => {}
 
   server.on('upgrade', (request, connection, head) =>
-    stream.handleUpgrade(request, connection, head, (socket) =>
+    stream.handleUpgrade(request, connection, head, (socket) => {
+      socket.connection = connection
       socket
         .on('message', onMessage)
         .on('ping', onPing)
         .on('pong', onPong)
         .on('close', onClose)
-        .on('error', onError),
-    ),
+        .on('error', onError)
+    }),
   )
 
   const ticker = setInterval(() => {
