@@ -271,6 +271,8 @@ CREATE INDEX "bank_accounts_by_status" ON "bank_accounts" USING btree ("status",
 CREATE UNIQUE INDEX "one_primary_account" ON "bank_accounts" USING btree ("partner_id") WHERE "bank_accounts"."is_primary";--> statement-breakpoint
 CREATE UNIQUE INDEX "one_engagement" ON "offers" USING btree ("partner_id") WHERE "offers"."status" in ('open', 'accepted');--> statement-breakpoint
 CREATE INDEX "offers_by_order" ON "offers" USING btree ("order_id","partner_id");--> statement-breakpoint
+CREATE INDEX "offers_by_day" ON "offers" USING btree ("partner_id","offered_at");--> statement-breakpoint
+CREATE INDEX "offers_by_ending" ON "offers" USING btree ("partner_id","status","id") WHERE "offers"."status" in ('taken', 'expired', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE INDEX "files_by_document" ON "document_files" USING btree ("document_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_document_of_each_type" ON "documents" USING btree ("partner_id","type");--> statement-breakpoint
 CREATE INDEX "documents_by_status" ON "documents" USING btree ("status","id");--> statement-breakpoint

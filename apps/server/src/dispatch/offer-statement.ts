@@ -45,6 +45,7 @@ const order = {
   pickupLat: sql`given."pickupLat"`,
   pickupLng: sql`given."pickupLng"`,
 }
+const km = kmToPickup(order, now)
 
 // The lock makes an offer and going offline happen one after the other.
 const named = sql`
@@ -59,15 +60,23 @@ const named = sql`
 
 // Sorted first, so that only the front of the queue is checked. Orders that
 // arrive together skip past each other's choice instead of fighting over it.
+const firstInLine = (among: SQL) => sql`(
+  select partner_id
+  from (select partner_id, heard_at, ${km} as km from presence where ${among} order by km) presence
+  join partners on partners.id = presence.partner_id
+  where (km > ${parameter('radiusKm', 'float8')}) is not true and ${isEligibleAt(now)} and ${isYetToBeAsked(order)}
+  order by km limit 1 for no key update of partners skip locked)`
+
+// Latitude alone rules most of a city out cheaply: 0.01° is a little over 1 km.
+const isWithinOneKm = sql`abs(presence.lat - ${order.pickupLat}) < 0.01 and ${km} <= 1`
+
+// `offset 0` has the choice made once, however often it is read.
 const nearest = sql`
-  select given.*, partner_id, "offerIds"[1] as offer_id
-  from (select * from given limit 1) given cross join lateral (
-    select partner_id
-    from (select partner_id, heard_at, ${kmToPickup(order, now)} as km from presence order by km) presence
-    join partners on partners.id = presence.partner_id
-    where (km > ${parameter('radiusKm', 'float8')}) is not true and ${isEligibleAt(now)} and ${isYetToBeAsked(order)}
-    order by km limit 1 for no key update of partners skip locked
-  ) first_in_line`
+  select * from (
+    select *, "offerIds"[1] as offer_id,
+      coalesce(${firstInLine(isWithinOneKm)}, ${firstInLine(sql`true`)}) as partner_id
+    from (select * from given limit 1) given offset 0
+  ) choice where partner_id is not null`
 
 const writeOffers = sql`
   made as (

@@ -10,6 +10,7 @@ import {
 } from '@delivery-partner/rules/ops'
 import { orderWrites } from '../orders/order-writes'
 import { readOrder } from '../orders/partner-view'
+import { batchedLookUp } from '../platform/batch'
 import type { Router } from '../platform/http/router'
 import { acceptOffer, rejectOffer } from './answers'
 import { createOrder } from './create-order'
@@ -19,15 +20,17 @@ import { storingTogether } from './store-and-offer'
 
 export function dispatchRoutes(router: Router) {
   const { partner, operations, platform } = router
+  const openOfferOf = batchedLookUp('partnerId', (partnerIds) =>
+    listOpenOffers(platform.context(), partnerIds),
+  )
   const together = storingTogether(platform.database.db)
 
   partner.read(
     'GET /offer',
     { summary: 'The open offer, if any', reply: openOfferReply },
-    async (context, { partnerId }) => {
-      const [offer = null] = await listOpenOffers(context, [partnerId])
-      return { offer }
-    },
+    async (_, { partnerId }) => ({
+      offer: (await openOfferOf(partnerId)) ?? null,
+    }),
   )
 
   partner.write(

@@ -1,4 +1,4 @@
-import { offerStatuses } from '@delivery-partner/rules'
+import { offerEndings, offerStatuses } from '@delivery-partner/rules'
 import {
   index,
   integer,
@@ -35,6 +35,11 @@ export const offers = pgTable(
       .on(table.partnerId)
       .where(isOneOf(table.status, engagingStatuses)),
     index('offers_by_order').on(table.orderId, table.partnerId),
+    // For history's two filters.
+    index('offers_by_day').on(table.partnerId, table.offeredAt),
+    index('offers_by_ending')
+      .on(table.partnerId, table.status, table.id)
+      .where(isOneOf(table.status, offerEndings)),
   ],
 )
 

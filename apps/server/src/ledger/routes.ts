@@ -11,19 +11,20 @@ import {
   auditSchema,
   cashDepositRequest,
 } from '@delivery-partner/rules/ops'
-import { readPartner } from '../partners/partners'
+import { sharedPartnerReader } from '../partners/partners'
 import type { Router } from '../platform/http/router'
 import { auditBalances } from './audit'
 import { adjustBalance, recordCashDeposit } from './back-office'
 import { balanceOf } from './balance'
 import { listTransactions, readEarnings } from './statements'
 
-export function ledgerRoutes({ partner, operations }: Router) {
+export function ledgerRoutes({ partner, operations, platform }: Router) {
+  const readPartner = sharedPartnerReader(platform)
+
   partner.read(
     'GET /balance',
     { summary: 'The balance', reply: balanceSchema },
-    async (context, { partnerId }) =>
-      balanceOf(await readPartner(context, partnerId)),
+    async (_, { partnerId }) => balanceOf(await readPartner(partnerId)),
   )
 
   partner.read(

@@ -7,12 +7,14 @@ import {
   type Order,
   type OrderSummary,
 } from '@delivery-partner/rules'
-import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm'
+import { and, desc, eq, gte, lte } from 'drizzle-orm'
 import { offers } from '../dispatch/tables'
+import { batchedLookUp } from '../platform/batch'
 import { instantAt, shifted } from '../platform/clock'
-import type { Context } from '../platform/context'
+import type { Context, Platform } from '../platform/context'
+import { isAmong, isOneOf } from '../platform/database/columns'
 import { mapPage, readPage } from '../platform/database/paging'
-import { Refusal } from '../platform/refusal'
+import { found } from '../platform/refusal'
 import { listEvents, listItems } from './orders'
 import { orders } from './tables'
 
@@ -32,7 +34,12 @@ export const undelivered = {
 // A partner reaches an order only through an offer of their own.
 const select = ({ db }: Context) =>
   db
-    .select({ id: offers.id, offer: offers, order: orders })
+    .select({
+      id: offers.id,
+      partnerId: offers.partnerId,
+      offer: offers,
+      order: orders,
+    })
     .from(offers)
     .innerJoin(orders, eq(orders.id, offers.orderId))
 
@@ -68,34 +75,46 @@ function summarise({ now }: Context, row: Row): OrderSummary {
   }
 }
 
-async function findOrder(
-  context: Context,
-  partnerId: string,
-  which: SQL,
-): Promise<Order | null> {
-  const [row] = await select(context)
-    .where(and(eq(offers.partnerId, partnerId), which))
-    .orderBy(desc(offers.round))
-  if (!row) return null
+async function inFull(context: Context, row: Row): Promise<Order> {
   const events = await listEvents(context, row.order.id)
   return {
-    ...summarise(context, row),
     items: await listItems(context, row.order.id),
-    events: events.filter((event) => event.partnerId === partnerId),
+    events: events.filter((event) => event.partnerId === row.partnerId),
+    ...summarise(context, row),
   }
 }
 
-export const readActiveOrder = (context: Context, partnerId: string) =>
-  findOrder(context, partnerId, sql`${offers.status} = 'accepted'`)
+const selectActive = (context: Context, partnerIds: string[]) =>
+  select(context).where(
+    and(
+      isAmong(offers.partnerId, partnerIds),
+      isOneOf(offers.status, ['accepted']),
+    ),
+  )
+
+export const hasActiveOrder = async (context: Context, partnerId: string) =>
+  (await selectActive(context, [partnerId])).length > 0
+
+/** Phones that reconnect together share the search for their orders. */
+export function activeOrderReader({ context }: Platform) {
+  const lookUp = batchedLookUp('partnerId', (partnerIds) =>
+    selectActive(context(), partnerIds),
+  )
+  return async (partnerId: string) => {
+    const row = await lookUp(partnerId)
+    return row ? inFull(context(), row) : null
+  }
+}
 
 export async function readOrder(
   context: Context,
   partnerId: string,
   id: string,
 ) {
-  const order = await findOrder(context, partnerId, eq(offers.orderId, id))
-  if (!order) throw new Refusal('not_found')
-  return order
+  const rows = await select(context)
+    .where(and(eq(offers.partnerId, partnerId), eq(offers.orderId, id)))
+    .orderBy(desc(offers.round))
+  return inFull(context, found(rows))
 }
 
 function withStatus(status: NonNullable<HistoryQuery['status']>) {

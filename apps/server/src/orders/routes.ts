@@ -12,14 +12,16 @@ import {
 } from '@delivery-partner/rules/ops'
 import type { Router } from '../platform/http/router'
 import { listOpsOrders, readOpsOrder } from './ops-view'
-import { readActiveOrder, readHistory, readOrder } from './partner-view'
+import { activeOrderReader, readHistory, readOrder } from './partner-view'
 
-export function orderRoutes({ partner, operations }: Router) {
+export function orderRoutes({ partner, operations, platform }: Router) {
+  const readActiveOrder = activeOrderReader(platform)
+
   partner.read(
     'GET /orders/active',
     { summary: 'The order being delivered, if any', reply: activeOrderReply },
-    async (context, { partnerId }) => ({
-      order: await readActiveOrder(context, partnerId),
+    async (_, { partnerId }) => ({
+      order: await readActiveOrder(partnerId),
     }),
   )
 

@@ -2,7 +2,7 @@ import { MINUTE } from '@delivery-partner/rules'
 import { and, gt, isNotNull, isNull, or } from 'drizzle-orm'
 import { availablePaise } from '../ledger/balance'
 import { forgetPositions } from '../locations/presence'
-import { readActiveOrder } from '../orders/partner-view'
+import { hasActiveOrder } from '../orders/partner-view'
 import { shifted } from '../platform/clock'
 import type { Platform, Work } from '../platform/context'
 import { Refusal } from '../platform/refusal'
@@ -19,7 +19,7 @@ export const isDueForErasure = (partner: PartnerRow) =>
 export async function requestDeletion(work: Work, partnerId: string) {
   // Offline first: that closes the open offer, so no accept can slip in below.
   const before = await takeOffline(work, await lockForErasure(work, partnerId))
-  if (await readActiveOrder(work, partnerId)) throw new Refusal('order_active')
+  if (await hasActiveOrder(work, partnerId)) throw new Refusal('order_active')
   if (availablePaise(before) > 0) throw new Refusal('balance_remaining')
 
   const partner = await updatePartner(work, partnerId, {

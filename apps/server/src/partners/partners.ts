@@ -2,7 +2,9 @@ import { dutyBlocks, erasureWaits } from '@delivery-partner/rules'
 import { eq } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 import { availablePaise } from '../ledger/balance'
-import type { Context, Work } from '../platform/context'
+import { batchedLookUp } from '../platform/batch'
+import type { Context, Platform, Work } from '../platform/context'
+import { isAmong } from '../platform/database/columns'
 import { found, Refusal } from '../platform/refusal'
 import { type PartnerRow, partners } from './tables'
 
@@ -11,6 +13,14 @@ const selectPartner = ({ db }: Context, id: string) =>
 
 export const readPartner = async (context: Context, id: string) =>
   found(await selectPartner(context, id))
+
+/** `readPartner` for a route that every phone calls as it reconnects. */
+export function sharedPartnerReader({ database }: Platform) {
+  const lookUp = batchedLookUp('id', (ids) =>
+    database.db.select().from(partners).where(isAmong(partners.id, ids)),
+  )
+  return async (id: string) => found([await lookUp(id)])
+}
 
 /** Every change to a partner's standing or money starts here. */
 export const lockPartner = async (work: Work, id: string) =>

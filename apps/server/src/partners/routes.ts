@@ -10,15 +10,17 @@ import type { Router } from '../platform/http/router'
 import { requestDeletion } from './deletion'
 import { setOnline } from './go-online'
 import { listOpsPartners, readOpsPartner } from './ops-view'
-import { partnerView, readPartner } from './partners'
+import { partnerView, sharedPartnerReader } from './partners'
 import { changeProfile } from './profile'
 
-export function partnerRoutes({ partner, operations }: Router) {
+export function partnerRoutes({ partner, operations, platform }: Router) {
+  const readPartner = sharedPartnerReader(platform)
+
   partner.read(
     'GET /me',
     { summary: 'The signed-in partner', reply: partnerSchema },
     async (context, { partnerId }) =>
-      partnerView(context, await readPartner(context, partnerId)),
+      partnerView(context, await readPartner(partnerId)),
   )
 
   partner.write(

@@ -37,3 +37,17 @@ export function batched<Item, Answer>(
       if (!running) void drain()
     })
 }
+
+/** Finds one row by its key, in a query shared with whoever else is asking. */
+export const batchedLookUp = <
+  Key extends string,
+  Row extends Record<Key, string>,
+>(
+  key: Key,
+  select: (wanted: string[]) => PromiseLike<Row[]>,
+) =>
+  batched(async (wanted: string[]) => {
+    const rows = new Map<string, Row>()
+    for (const row of await select(wanted)) rows.set(row[key], row)
+    return (value) => rows.get(value)
+  })

@@ -48,7 +48,7 @@ export function refuseCauses(causes: Record<string, InputCause>) {
 }
 
 /** The first row, or a 404 when there is none. */
-export function found<Row>([row]: Row[]) {
+export function found<Row>([row]: (Row | undefined)[]) {
   if (row === undefined) throw new Refusal('not_found')
   return row
 }

@@ -1,5 +1,5 @@
 import { and, eq, lte } from 'drizzle-orm'
-import { batched } from '../platform/batch'
+import { batchedLookUp } from '../platform/batch'
 import type { Platform, Work } from '../platform/context'
 import { isAmong, newId } from '../platform/database/columns'
 import type { SessionGate } from '../platform/http/guards'
@@ -52,22 +52,19 @@ export async function refreshSession(
 }
 
 /** Checks each request against the database; those arriving together share a query. */
-export const createSessionGate = (
+export function createSessionGate(
   { database }: Platform,
   tokens: TokenIssuer,
-): SessionGate => ({
-  sessionOf: (accessToken) => tokens.read('access', accessToken),
-  isLive: batched(async (asked: Session[]) => {
-    const rows = await database.db
-      .select({ id: sessions.id })
+): SessionGate {
+  const currentSession = batchedLookUp('partnerId', (partnerIds) =>
+    database.db
+      .select()
       .from(sessions)
-      .where(
-        isAmong(
-          sessions.partnerId,
-          asked.map(({ partnerId }) => partnerId),
-        ),
-      )
-    const live = new Set(rows.map(({ id }) => id))
-    return ({ id }) => live.has(id)
-  }),
-})
+      .where(isAmong(sessions.partnerId, partnerIds)),
+  )
+  return {
+    sessionOf: (accessToken) => tokens.read('access', accessToken),
+    isLive: async ({ id, partnerId }) =>
+      (await currentSession(partnerId))?.id === id,
+  }
+}
