@@ -176,6 +176,35 @@ test('the inbox pages, counts what is unread, and opens what a notification is a
   await expect(app.heading('KYC documents')).toBeVisible()
 })
 
+test('a list under another screen loads no more, and keeps its place', async ({
+  app,
+  page,
+  server,
+}) => {
+  const partner = await server.readyPartner()
+  for (let rupees = 1; rupees <= 60; rupees++) {
+    await server.adjust(partner, rupees * 100)
+    if (rupees === 52) await server.withdraw(partner, 100_00)
+  }
+  await app.signIn(partner)
+  await app.openTab('Earnings')
+  await app.sees('+₹60')
+  await page.mouse.move(180, 400)
+  await page.mouse.wheel(0, 1000)
+  const payout = app.button(/^Payout .* Requested$/)
+  await expect(payout).toBeInViewport()
+
+  const requested = []
+  page.on('request', (request) => requested.push(request.url()))
+  await payout.click()
+  await app.sees('Asked for')
+  await page.waitForTimeout(1000)
+  await app.tap('Back')
+
+  await expect(payout).toBeInViewport()
+  expect(requested.join()).not.toContain('cursor')
+})
+
 test('an account is deleted only once its balance is gone', async ({
   app,
   server,

@@ -3,14 +3,21 @@ import type {
   InfiniteData,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query'
-import { type ReactElement, type ReactNode, use, useMemo } from 'react'
+import {
+  Activity,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useMemo,
+} from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { Banner } from './banner'
 import { EmptyState, type EmptyStateProps } from './empty-state'
 import { BottomClearance } from './page'
 import { NoDataYet, troubleOf } from './query-view'
 import { Spinner } from './spinner'
+import { useInFront } from './use-in-front'
 import { useRefreshControl } from './use-refresh-control'
 
 interface PagedListProps<Item> {
@@ -29,6 +36,8 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation()
   const paddingBottom = use(BottomClearance)
+  // In a browser a covered screen has no size, and its list would load every row to fill it.
+  const isCovered = !useInFront() && Platform.OS === 'web'
   const refreshControl = useRefreshControl(query.refetch)
   const {
     data,
@@ -60,7 +69,7 @@ export function PagedList<Item extends { id: string }>({
     await query.fetchNextPage({ cancelRefetch: false })
   }
 
-  return (
+  const list = (
     <FlashList
       tabIndex={0}
       data={items}
@@ -103,4 +112,5 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
     />
   )
+  return <Activity mode={isCovered ? 'hidden' : 'visible'}>{list}</Activity>
 }
