@@ -1,4 +1,5 @@
 import { haversineM, type Point } from '@delivery-partner/rules'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
@@ -7,16 +8,19 @@ import { useColors } from '@/theme'
 import { distanceText } from '@/utils/wording'
 import { Pin } from './pin'
 
-// How far from the centre a pin can stand.
-const REACH = { x: 100, y: 40 }
+const LEAST_HEIGHT = 144
+const MARGIN = 32
+
+/** How far from the centre a pin can stand. */
+type Reach = Record<'x' | 'y', number>
 
 /** The drop's place on screen, with north up. The pickup stands opposite. */
-function placeOfDrop(pickup: Point, drop: Point) {
+function placeOfDrop(pickup: Point, drop: Point, reach: Reach) {
   const east = (drop.lng - pickup.lng) * Math.cos((pickup.lat * Math.PI) / 180)
   const south = pickup.lat - drop.lat
   const overshoot = Math.max(
-    Math.abs(east) / REACH.x,
-    Math.abs(south) / REACH.y,
+    Math.abs(east) / reach.x,
+    Math.abs(south) / reach.y,
   )
   return overshoot
     ? { x: east / overshoot, y: south / overshoot }
@@ -27,21 +31,29 @@ function placeOfDrop(pickup: Point, drop: Point) {
 export function TwoPinView({ pickup, drop }: { pickup: Point; drop: Point }) {
   const { t } = useTranslation()
   const { edge } = useColors()
-  const { x, y } = placeOfDrop(pickup, drop)
+  const [height, setHeight] = useState(LEAST_HEIGHT)
+  const reach = { x: 100, y: Math.max(height, LEAST_HEIGHT) / 2 - MARGIN }
+  const { x, y } = placeOfDrop(pickup, drop, reach)
   const distance = distanceText(haversineM(pickup, drop))
 
   return (
     <View
       role="img"
       aria-label={t('order.map.label', { distance })}
-      className="min-h-36 grow items-center justify-center rounded-xl bg-page"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={{ minHeight: LEAST_HEIGHT }}
+      className="grow items-center justify-center rounded-xl bg-page"
     >
-      <Svg width={2 * REACH.x} height={2 * REACH.y}>
+      <Svg
+        style={{ position: 'absolute' }}
+        width={2 * reach.x}
+        height={2 * reach.y}
+      >
         <Line
-          x1={REACH.x - x}
-          y1={REACH.y - y}
-          x2={REACH.x + x}
-          y2={REACH.y + y}
+          x1={reach.x - x}
+          y1={reach.y - y}
+          x2={reach.x + x}
+          y2={reach.y + y}
           stroke={edge}
           strokeWidth={3}
           strokeLinecap="round"

@@ -22,7 +22,7 @@ import {
   slotText,
 } from '@/utils/wording'
 
-// From this height there is room for the two pins with nothing pushed out of sight.
+// From this height there is room for larger type and the two pins.
 const TALL_SCREEN = 840
 
 function ToPickup({ offer }: { offer: Offer }) {
@@ -44,6 +44,7 @@ export const OfferDetails = memo(function OfferDetails({
   const { t } = useTranslation()
   const today = useToday()
   const isTall = useWindowDimensions().height >= TALL_SCREEN
+  const large = isTall ? 'subtotal' : 'heading'
   const [pickup, drop] = [pickupPoint(offer), dropPoint(offer)]
 
   return (
@@ -52,10 +53,12 @@ export const OfferDetails = memo(function OfferDetails({
         <Text variant="caption" tone="muted" strong>
           {t('order.slot')}
         </Text>
-        <Text variant="total">{slotText(offer, today)}</Text>
+        <Text variant={isTall ? 'title' : 'total'} maxFontSizeMultiplier={1.5}>
+          {slotText(offer, today)}
+        </Text>
       </View>
 
-      <Stops order={offer} variant="heading" foldAfterLines={3} />
+      <Stops order={offer} variant={large} foldAfterLines={3} />
 
       <View
         accessible
@@ -63,7 +66,7 @@ export const OfferDetails = memo(function OfferDetails({
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text strong>{t('order.youEarn')}</Text>
-          <Money paise={totalPay(offer)} variant="heading" />
+          <Money paise={totalPay(offer)} variant={large} />
         </View>
         <Text variant="caption" tone="muted">
           {payPartsText(offer)}
