@@ -84,7 +84,7 @@ export default defineConfig(
   },
   {
     // Metro, Babel, Tailwind and Jest's mock factories load with `require`.
-    files: ['apps/mobile/*.js', 'apps/mobile/__tests__/**'],
+    files: ['**/*.cjs', 'apps/mobile/*.js', 'apps/mobile/__tests__/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

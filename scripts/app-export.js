@@ -8,7 +8,7 @@ import { ALL_TO_STDERR, inProject, runNode } from './project.js'
 const APP = 'apps/mobile'
 const folder = `${APP}/dist`
 
-async function runExpo(cacheName, serverUrl, flags) {
+async function runExpo(cacheName, serverUrl, flags, app = APP) {
   // Metro caches code with the settings already written into it, and keeps
   // that cache in the temporary folder, so each set of settings gets its own.
   const cache = inProject('node_modules/.cache/app-export', cacheName)
@@ -17,7 +17,7 @@ async function runExpo(cacheName, serverUrl, flags) {
     'expo/bin/cli',
   )
   await runNode([expo, 'export', ...flags], {
-    cwd: inProject(APP),
+    cwd: inProject(app),
     stdio: ALL_TO_STDERR,
     env: {
       ...process.env,
@@ -55,6 +55,13 @@ export function exportWebApp() {
       if (/\.(js|css|ttf)$/.test(file))
         writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)))
   })
+}
+
+/** The page that the benchmark sets our launch against. */
+export async function exportBlankApp() {
+  const app = 'bench/blank-app'
+  await runExpo('blank', '', ['--platform', 'web'], app)
+  return inProject(app, 'dist')
 }
 
 /** Bundles for checking, not for shipping: they name no real server. */
