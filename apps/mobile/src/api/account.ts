@@ -42,6 +42,9 @@ export const accountApi = (call: Call) => ({
 
   inbox: (cursor?: string) =>
     call<Inbox>('GET /notifications', { params: { cursor, limit: PAGE_SIZE } }),
+  unreadCount: async () =>
+    (await call<Inbox>('GET /notifications', { params: { limit: 1 } }))
+      .unreadCount,
   markRead: (id: string) => call(`POST /notifications/${id}/read`),
   markAllRead: () => call('POST /notifications/read-all'),
 })

@@ -7,7 +7,7 @@ import { DutyCard } from '@/components/home/duty-card'
 import { PermissionBanners } from '@/components/home/permission-banners'
 import { TodayCard } from '@/components/home/today-card'
 import { Button, IconButton, TabScreen } from '@/components/ui'
-import { useUnreadCount } from '@/hooks/use-inbox'
+import { useInboxFetchedAtLaunch, useUnreadCount } from '@/hooks/use-inbox'
 import { useActiveOrder } from '@/hooks/use-order'
 import { usePartner } from '@/hooks/use-partner'
 import { useSession } from '@/hooks/use-session'
@@ -16,6 +16,7 @@ function InboxButton() {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   const count = useUnreadCount()
+  useInboxFetchedAtLaunch()
   return (
     <IconButton
       icon={Bell}
