@@ -56,7 +56,6 @@ export const offerStatuses = [
   'delivered',
   ...offerEndings,
 ] as const
-export type OfferStatus = (typeof offerStatuses)[number]
 
 export const payoutStatuses = [
   'requested',

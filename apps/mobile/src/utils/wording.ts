@@ -26,7 +26,7 @@ export function dateText(date: string, { withYear = true } = {}) {
 }
 
 /** "Today", "Tomorrow" or "7 Jan". */
-export function dayText(time: Time, now: number) {
+function dayText(time: Time, now: number) {
   const [date, today] = [istDate(time), istDate(now)]
   const near = NEAR_DAYS[(istDayStart(date) - istDayStart(today)) / DAY + 1]
   return near

@@ -14,7 +14,6 @@ export const notOfferedReasons = [
   'open_offer',
   'not_heard_from',
 ] as const
-export type NotOfferedReason = (typeof notOfferedReasons)[number]
 
 export const opsPartnerQuery = pageQuery.extend({
   phone: filter(phoneNumber),

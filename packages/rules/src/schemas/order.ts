@@ -40,7 +40,6 @@ export const orderItemSchema = z.object({
   weightGrams: z.int().describe('Of one pack'),
   quantity: z.int(),
 })
-export type OrderItem = z.infer<typeof orderItemSchema>
 
 export const orderEventSchema = z.object({
   id,
@@ -52,7 +51,6 @@ export const orderEventSchema = z.object({
   lng: z.number().nullable(),
   at: instant,
 })
-export type OrderEvent = z.infer<typeof orderEventSchema>
 
 export const orderFields = {
   id,

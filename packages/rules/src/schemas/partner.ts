@@ -13,7 +13,6 @@ export const vehicleTypes = [
   'e_bike',
   'three_wheeler',
 ] as const
-export type VehicleType = (typeof vehicleTypes)[number]
 
 /** What keeps a partner from going online; each is also a refusal code. */
 export const dutyBlocks = [
@@ -28,7 +27,6 @@ export const erasureWaits = [
   'cash_to_hand_in',
   'balance_remaining',
 ] as const
-export type ErasureWait = (typeof erasureWaits)[number]
 
 export const profileSchema = z.object({
   name: personName,

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { twMerge } from 'tailwind-merge'
 import { Card } from './card'
 
-export function Skeleton({ className }: { className?: string }) {
+function Skeleton({ className }: { className?: string }) {
   return <View className={twMerge('h-4 rounded-md bg-fill', className)} />
 }
 
