@@ -55,9 +55,11 @@ export function createCourier({ time, chance }, handset) {
     async function enterCode() {
       const code = slips ? wrongCode : deliveryOtp
       if (slips && !isRetry) did.wrongCodes++
-      isRetry = !(await act(({ handOver }) =>
+      const outcome = await act(({ handOver }) =>
         handOver(id, { code, cashCollected: true }),
-      ))
+      )
+      // While the steps before it wait for the shop, the code is not looked at.
+      isRetry = !outcome || outcome.error?.body.code === 'wrong_status'
       if (slips && !isRetry) slips--
     }
 

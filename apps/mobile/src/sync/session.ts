@@ -73,7 +73,9 @@ export async function openSession(
     if (mayChange && everyMs !== trackedEveryMs)
       phone.track((trackedEveryMs = everyMs))
     stream.setWanted(phone.isInFront() || isOnDuty)
-    if (Math.abs(clock.offsetMs() - clockOffset.get()) > CLOCK_JUMP_MS)
+    // A stored offset that is even a little low would show an offer late after a kill.
+    const gainMs = clock.offsetMs() - clockOffset.get()
+    if (gainMs > 0 || gainMs < -CLOCK_JUMP_MS)
       void clockOffset.set(clock.offsetMs())
   }
 
