@@ -1,4 +1,5 @@
-import Table from 'cli-table3'
+import stringLength from 'fast-string-width'
+import { markdownTable } from 'markdown-table'
 import type { Pages } from './client'
 import { jsonText, plainText, printLine } from './terminal'
 
@@ -7,17 +8,13 @@ type Cell = string | number | null | undefined
 /** Headings, and what goes under each. */
 export type Row = Record<string, Cell>
 
-// Lines between rows would double the height of a list.
-const style = { head: [], border: [], compact: true }
-
 const cellText = (cell: Cell) => plainText(String(cell ?? ''))
 
 export function printTable(rows: Row[]) {
   const [first] = rows
   if (!first) return
-  const table = new Table({ head: Object.keys(first), style })
-  table.push(...rows.map((row) => Object.values(row).map(cellText)))
-  console.log(table.toString())
+  const cells = rows.map((row) => Object.values(row).map(cellText))
+  console.log(markdownTable([Object.keys(first), ...cells], { stringLength }))
 }
 
 /** One thing's details, a line for each that it has. */
