@@ -10,6 +10,7 @@ export type WebTwins = [
     typeof import('./document-capture'),
     typeof import('./document-capture.web')
   >,
+  Twin<typeof import('./language'), typeof import('./language.web')>,
   Twin<
     typeof import('./location-access'),
     typeof import('./location-access.web')

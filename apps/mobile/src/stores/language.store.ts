@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { getLocales } from 'expo-localization'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
+import { deviceLanguage } from '@/device/language'
 import { i18n, type Language } from '@/i18n'
 
-const phoneLanguage: Language =
-  getLocales()[0].languageCode === 'hi' ? 'hi' : 'en'
+const phoneLanguage: Language = deviceLanguage() === 'hi' ? 'hi' : 'en'
 
 const useLanguageStore = create(
   persist((): { language: Language } => ({ language: phoneLanguage }), {

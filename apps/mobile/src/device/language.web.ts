@@ -1,0 +1,2 @@
+// `getLocales` would also load the browser's number formats, which slows the launch.
+export const deviceLanguage = () => navigator.language.split('-')[0] ?? null
