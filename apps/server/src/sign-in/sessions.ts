@@ -4,7 +4,6 @@ import type { Platform, Work } from '../platform/context'
 import { isAmong, newId } from '../platform/database/columns'
 import type { SessionGate } from '../platform/http/guards'
 import { Refusal } from '../platform/refusal'
-import type { Session } from '../platform/stream/phone-socket'
 import { sessions } from './tables'
 import type { TokenIssuer } from './tokens'
 
