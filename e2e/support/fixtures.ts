@@ -33,6 +33,7 @@ export const test = base.extend({
     const errors = []
     page.on('pageerror', (error) => errors.push(error))
     await use(appOn(page, server))
+    await page.unrouteAll({ behavior: 'ignoreErrors' })
     expect(errors).toEqual([])
   },
 
