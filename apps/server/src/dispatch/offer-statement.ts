@@ -121,7 +121,7 @@ export function offerStatement(name: string, more?: Extension) {
   function choosing(way: string, choose: SQL) {
     const run = prepared<object, Choice>(
       `${name}_${way}`,
-      () => sql`
+      sql`
         with given as (
           select * from json_to_recordset(${parameter('asks', 'text')}::json) as ask (${sql.raw(columns)})
         ), chosen as (${choose}), ${writeOffers}${more && sql`, ${more.write}`}

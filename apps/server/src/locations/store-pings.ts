@@ -18,7 +18,7 @@ const fromNewerPing = sql.raw(
 // A repeated ping is stored once, and a time from the future counts as now.
 const insertPings = prepared(
   'insert_pings',
-  () => sql`
+  sql`
     with sent as (
       select * from json_to_recordset(${parameter('pings', 'text')}::json) as ping (
         "partnerId" uuid, at timestamptz, lat float8, lng float8, "accuracyM" float8, mocked boolean)

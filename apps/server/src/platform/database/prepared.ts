@@ -1,12 +1,12 @@
-import { type Query, type SQL, sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import { PgDialect } from 'drizzle-orm/pg-core'
 import { type Db, drizzleOptions } from './database'
 
 const dialect = new PgDialect(drizzleOptions)
 
-/** A named value of a prepared statement, with its SQL type where it needs one. */
-export const parameter = (name: string, type?: string) =>
-  sql`${sql.placeholder(name)}${sql.raw(type ? `::${type}` : '')}`
+/** A named value of a prepared statement, with its SQL type. */
+export const parameter = (name: string, type: string) =>
+  sql`${sql.placeholder(name)}::${sql.raw(type)}`
 
 /**
  * SQL that is built once here and parsed once for each connection. Unlike
@@ -14,11 +14,10 @@ export const parameter = (name: string, type?: string) =>
  */
 export function prepared<Values extends object, Row>(
   name: string,
-  build: (db: Db) => SQL,
+  statement: SQL,
 ) {
-  let query: Query | undefined
+  const query = dialect.sqlToQuery(statement)
   return async (db: Db, values: Values) => {
-    query ??= dialect.sqlToQuery(build(db))
     const result = await db._.session
       .prepareQuery(query, undefined, name, false)
       .execute(values as Record<string, unknown>)
